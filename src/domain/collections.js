@@ -1,0 +1,33 @@
+/** Returns a Map from each key to its items, in input order. Hermes has no `Map.groupBy`. */
+export function groupByKey(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export function mapValues(object, transformValue) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transformValue(value, key)]),
+  );
+}
+
+/** Compares by code unit, which sorts ISO dates and UTC timestamps chronologically. */
+export function compareStrings(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+/** Replaces the element of `records` that has `record.id`, or appends `record`. */
+export function upsertRecord(records, record) {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((existing) => (existing.id === record.id ? record : existing))
+    : [...records, record];
+}

@@ -1,0 +1,93 @@
+// A draft is the entry form's output:
+// { type, startDate, endDate, hours, label, replacesConflicts, marksShiftsOff }.
+import { listDates, isWeekday } from './dates';
+import { createDayLookup } from './days';
+import { isExclusiveType } from './entryTypes';
+import { getCountedHours } from './hours';
+import { sumDecimals } from './numbers';
+import { removeEntries } from './schedule';
+
+export const MAX_RANGE_DAY_COUNT = 366;
+
+export function isRangeDraft({ startDate, endDate }) {
+  return endDate !== null && endDate !== startDate;
+}
+
+function listDraftDates(draft) {
+  if (!isRangeDraft(draft)) {
+    return [draft.startDate];
+  }
+  const dates = listDates(draft.startDate, draft.endDate);
+  return draft.type === 'dayDuty' ? dates.filter(isWeekday) : dates;
+}
+
+function countsFullShift({ isOnDuty, isOwnShift, exclusiveEntry }) {
+  return isOnDuty || (isOwnShift && exclusiveEntry?.type === 'leave');
+}
+
+/**
+ * Computes the effect of saving `draft`, ignoring `editedEntry` if the draft replaces one.
+ * - `days`: the days that receive an entry.
+ * - `conflictingEntries`: exclusive entries on the draft's dates, if the draft is exclusive too.
+ * - `fullShiftDays`: the days on which a day duty is added to 24 hours that already count.
+ */
+export function planEntries({ settings, entries, draft, editedEntry }) {
+  const getDay = createDayLookup({
+    settings,
+    entries: entries.filter(({ id }) => id !== editedEntry?.id),
+  });
+  const candidateDays = listDraftDates(draft).map(getDay);
+  const hasConflict = (day) => isExclusiveType(draft.type) && day.exclusiveEntry !== null;
+  const replacesConflicts = isRangeDraft(draft) && draft.replacesConflicts;
+  const days = candidateDays.filter((day) => replacesConflicts || !hasConflict(day));
+  return {
+    days,
+    conflictingEntries: candidateDays.filter(hasConflict).map((day) => day.exclusiveEntry),
+    fullShiftDays: draft.type === 'dayDuty' ? days.filter(countsFullShift) : [],
+    ownShiftCount: days.filter(({ isOwnShift }) => isOwnShift).length,
+    countedHours: sumDecimals(days.map(({ isOwnShift }) => getCountedHours(draft, isOwnShift))),
+  };
+}
+
+/** Appends `addedEntries`. An added exclusive entry replaces the exclusive entry of its date. */
+function insertEntries(schedule, addedEntries) {
+  const exclusiveDates = new Set(
+    addedEntries.filter(({ type }) => isExclusiveType(type)).map(({ date }) => date),
+  );
+  const remainingEntries = schedule.entries.filter(
+    ({ type, date }) => !(isExclusiveType(type) && exclusiveDates.has(date)),
+  );
+  return { ...schedule, entries: [...remainingEntries, ...addedEntries] };
+}
+
+function applyDraftToEntry(entry, { type, startDate, hours, label }, timestamp) {
+  // An entry whose type changes leaves its series, so deleting the series does not delete it.
+  const seriesId = type === entry.type ? entry.seriesId : undefined;
+  return { ...entry, date: startDate, type, hours, label, seriesId, updatedAt: timestamp };
+}
+
+/** Returns `schedule` with the entries of `draft` added, or with `editedEntry` updated from it. */
+export function saveEntryDraft(schedule, { settings, draft, editedEntry, createId, timestamp }) {
+  const plan = planEntries({ settings, entries: schedule.entries, draft, editedEntry });
+  const seriesId = plan.days.length > 1 ? createId() : undefined;
+  const createEntries = (days, { type, hours, label }) =>
+    days.map(({ date }) => ({
+      id: createId(),
+      date,
+      type,
+      hours,
+      label,
+      seriesId,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    }));
+
+  const dayOffEntries = draft.marksShiftsOff
+    ? createEntries(plan.fullShiftDays, { type: 'dayOff', hours: 0, label: null })
+    : [];
+  if (editedEntry) {
+    const updatedEntry = applyDraftToEntry(editedEntry, draft, timestamp);
+    return insertEntries(removeEntries(schedule, [editedEntry]), [updatedEntry, ...dayOffEntries]);
+  }
+  return insertEntries(schedule, [...createEntries(plan.days, draft), ...dayOffEntries]);
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import { getDefaultHours } from '../../src/domain/entryTypes';
+
+export const TODAY = '2025-03-13';
+export const TIMESTAMP = '2025-03-01T08:00:00.000Z';
+
+/** By default shift II is the own shift and is on duty on 1 March 2025, and therefore on TODAY. */
+export function createSettings(overrides) {
+  return {
+    displayName: 'Nowak',
+    role: 'firefighter',
+    ownShift: 'II',
+    rotationRefDate: '2025-03-01',
+    rotationRefShift: 'II',
+    theme: 'dark',
+    normOverrides: {},
+    chatRoomCode: null,
+    deviceId: '9d1c7e52-3b6a-4f08-8c41-2a7e5d90b613',
+    ...overrides,
+  };
+}
+
+export function createEntry({ type = 'overtime', ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    date: TODAY,
+    type,
+    hours: type === 'overtime' ? 2 : getDefaultHours(type),
+    label: null,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function createSchedule(entries = [], notes = []) {
+  return { entries: entries.map(createEntry), notes };
+}
