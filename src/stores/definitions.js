@@ -1,0 +1,17 @@
+import { scheduleSchema } from '../domain/schedule';
+import { settingsSchema } from '../domain/settings';
+
+/**
+ * One definition per storage key. `migrations` is append-only: the function at index n converts
+ * the state of version n + 1 to version n + 2, so the current version is `migrations.length + 1`.
+ */
+export const STORE_DEFINITIONS = [
+  // The settings state is null until the first run is complete.
+  { name: 'settings', schema: settingsSchema.nullable(), initialState: null, migrations: [] },
+  {
+    name: 'schedule',
+    schema: scheduleSchema,
+    initialState: { entries: [], notes: [] },
+    migrations: [],
+  },
+];
