@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { joinLabel } from '../i18n/format';
+import { layout } from '../theme/layout';
+import { spacing } from '../theme/tokens';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * An icon tile, a title with a subtitle, a `value` and trailing `children`. With `onPress` it is a
+ * button whose label is its text followed by `statusLabel`, which describes the children.
+ */
+export function Row({
+  icon,
+  tone,
+  title,
+  subtitle,
+  value,
+  statusLabel,
+  maxLineCount = 2,
+  onPress,
+  children,
+}) {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={layout.fill}>
+        <Text variant="titleSmall" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text tone="muted" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text variant="labelLarge" isTabular>
+          {value}
+        </Text>
+      )}
+      {children}
+    </>
+  );
+  if (!onPress) {
+    return <View style={[layout.row, styles.row]}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={joinLabel([title, subtitle, value, statusLabel])}
+      onPress={() => onPress()}
+      style={[layout.row, styles.row]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { getSaveErrorMessage } from '../getSaveErrorMessage';
+
+/**
+ * Runs a form's submission: validation, the optional `confirmSave(values)`, `onSave(values)` and
+ * `onSaved(result)`. `isBusy` stays true after success, so that a second press during the exit
+ * animation does not save twice.
+ */
+export function useFormSubmit(form, { confirmSave, onSave, onSaved }) {
+  const [isSaved, setIsSaved] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    if (confirmSave && !(await confirmSave(values))) {
+      return;
+    }
+    setErrorMessage(null);
+    try {
+      const result = await onSave(values);
+      setIsSaved(true);
+      onSaved?.(result);
+    } catch (error) {
+      setErrorMessage(getSaveErrorMessage(error));
+    }
+  });
+
+  return { submitForm, isBusy: form.formState.isSubmitting || isSaved, errorMessage };
+}

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const SheetContext = createContext(null);
+
+export function useIsInSheet() {
+  return useContext(SheetContext) !== null;
+}

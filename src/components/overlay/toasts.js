@@ -1,0 +1,44 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { t } from '../../i18n';
+import { getSaveErrorMessage } from '../getSaveErrorMessage';
+import { isOverlayOpen } from './Overlay';
+
+const MESSAGE_DURATION_MS = 2500;
+const ACTION_DURATION_MS = 8000;
+
+function presentToast(type, message, props = {}) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type,
+    text1: message,
+    props,
+    position: isOverlayOpen() ? 'top' : 'bottom',
+    visibilityTime: props.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
+}
+
+export function showToast(message) {
+  presentToast('success', message);
+}
+
+export function showErrorToast(message, onRetry) {
+  presentToast('error', message, { action: { label: t('common.retry'), onPress: onRetry } });
+}
+
+async function undoChange(change) {
+  try {
+    await change.undo();
+    showToast(t('common.undone'));
+  } catch (error) {
+    const action = { label: t('common.retry'), onPress: () => undoChange(change) };
+    presentToast('error', getSaveErrorMessage(error), { action, change });
+  }
+}
+
+/** Offers to undo `change`, the result of a store update, until the change expires. */
+export function showUndoToast(message, change) {
+  const action = { label: t('common.undo'), onPress: () => undoChange(change) };
+  presentToast('success', message, { action, change });
+}

@@ -1,0 +1,7 @@
+import calendar from './calendar.json';
+import common from './common.json';
+import hours from './hours.json';
+import onboarding from './onboarding.json';
+import recovery from './recovery.json';
+
+export const englishCatalogue = { ...common, ...onboarding, ...recovery, ...calendar, ...hours };
