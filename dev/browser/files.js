@@ -1,0 +1,13 @@
+function downloadFile(fileName, text, type) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type }));
+  link.download = fileName;
+  link.click();
+}
+
+/** Replaces the share sheet with a download. */
+export const browserFiles = {
+  async shareJson({ fileName, text }) {
+    downloadFile(fileName, text, 'application/json');
+  },
+};

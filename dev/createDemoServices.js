@@ -1,0 +1,27 @@
+import { createClock } from '../src/services/clock';
+import { createMemoryStorage, serializeStates } from './memoryStorage';
+import { createDemoStates } from './sampleData/createDemoStates';
+
+/** Returns a running clock that starts at 09:00 local time on `date`. */
+function createClockAt(date) {
+  const offsetMs = new Date(`${date}T09:00`) - Date.now();
+  return createClock(() => new Date(Date.now() + offsetMs));
+}
+
+/** Returns in-memory stand-ins that hold sample data. docs/development.md lists the options. */
+export function createDemoServices({ demo, today, theme = 'dark', shift = 'II', corrupt }) {
+  const clock = today ? createClockAt(today) : createClock();
+  const states = createDemoStates({
+    dataSetName: demo,
+    today: clock.getToday(),
+    theme,
+    ownShift: shift,
+  });
+  const storage = createMemoryStorage(serializeStates(states));
+  if (corrupt) {
+    storage.truncateStore(corrupt);
+  }
+  // End-to-end tests and the debugger console set the stand-ins' failure switches through this.
+  globalThis.watchroomDemo = { storage };
+  return { clock, storage };
+}

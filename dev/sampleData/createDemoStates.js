@@ -1,0 +1,38 @@
+import { createInitialSettings } from '../../src/domain/settings';
+import { createSampleSchedule, generateSchedule } from './schedule';
+
+const LARGE_YEAR_COUNT = 10;
+
+function createSampleStates(settings, today) {
+  return { schedule: createSampleSchedule(settings, today) };
+}
+
+/** Generates the data of a heavy user after `yearCount` years, ending on `today`. */
+export function generateStates(today, yearCount) {
+  return { schedule: generateSchedule(today, yearCount) };
+}
+
+/** `dataSetName` is "new" (no data), "empty" (settings only), "large" (ten years) or the sample. */
+export function createDemoStates({ dataSetName, today, theme, ownShift }) {
+  const profile = {
+    displayName: 'Kowalski',
+    role: 'commander',
+    ownShift,
+    rotationRefDate: '2025-03-01',
+    rotationRefShift: 'II',
+  };
+  const settings = {
+    ...createInitialSettings(profile, '3f2a6c1e-0b7d-4c55-9a10-5d8e2f4b7a01'),
+    theme,
+  };
+  switch (dataSetName) {
+    case 'new':
+      return {};
+    case 'empty':
+      return { settings };
+    case 'large':
+      return { settings, ...generateStates(today, LARGE_YEAR_COUNT) };
+    default:
+      return { settings, ...createSampleStates(settings, today) };
+  }
+}

@@ -1,0 +1,87 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { t } from '../i18n';
+import { createStylesHook } from '../theme/createStylesHook';
+import { layout } from '../theme/layout';
+import { MIN_TOUCH_SIZE, radius, spacing, TAB_BAR_HEIGHT } from '../theme/tokens';
+import { TABS } from './routes';
+
+// The width that the six labels need side by side at a font scale of 1.
+const LABELS_WIDTH = 305;
+
+function TabButton({ tab, isSelected, onPress }) {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const label = t(`tabs.${tab.name}`);
+  const tone = isSelected ? 'primary' : 'muted';
+  // A tab is as wide as its label or its indicator, so that no label is truncated.
+  const indicatorWidth = Math.max(MIN_TOUCH_SIZE, width / 7.5);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[layout.center, styles.tab]}
+    >
+      <View
+        style={[
+          layout.center,
+          styles.indicator,
+          isSelected && styles.selectedIndicator,
+          { width: indicatorWidth },
+        ]}
+      >
+        <Icon name={isSelected ? tab.activeIcon : tab.icon} tone={tone} size="lg" />
+      </View>
+      <Text
+        variant={isSelected ? 'labelSmall' : 'bodyTiny'}
+        tone={tone}
+        maxFontSizeMultiplier={Math.max(1, width / LABELS_WIDTH)}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+
+  function handlePress(index) {
+    const { key, name } = state.routes[index];
+    // A tab's stack listens for tabPress and returns to its first screen if it is already selected.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (index !== state.index) {
+      navigation.navigate(name);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={index === state.index}
+          onPress={() => handlePress(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, tones }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  tab: { flexGrow: 1, gap: spacing.xxs, height: TAB_BAR_HEIGHT },
+  indicator: { height: 30, borderRadius: radius.pill, overflow: 'hidden' },
+  selectedIndicator: { backgroundColor: tones.primary.container },
+}));

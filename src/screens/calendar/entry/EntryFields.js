@@ -1,0 +1,61 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { DateField } from '../../../components/form/DateField';
+import { FieldRow } from '../../../components/form/FieldRow';
+import { TextField } from '../../../components/form/TextField';
+import { getHoursConstraints } from '../../../domain/entryTypes';
+import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
+import { formatCompactDate } from '../../../i18n/format';
+import { formatHoursInput } from './entryForm';
+import { EntryTypeGrid } from './EntryTypeGrid';
+
+export function EntryFields({ form, allowsRange }) {
+  const { control } = form;
+  const today = useToday();
+  const { field: typeField } = useController({ control, name: 'type' });
+  const startDate = useWatch({ control, name: 'startDate' });
+  const hoursConstraints = getHoursConstraints(typeField.value);
+  const formatValue = (date) => formatCompactDate(date, today);
+
+  function handleTypeChange(type) {
+    const hasDefaultHours = form.getValues('hours') === formatHoursInput(typeField.value);
+    if (hasDefaultHours) {
+      form.setValue('hours', formatHoursInput(type));
+    }
+    typeField.onChange(type);
+  }
+
+  return (
+    <>
+      <EntryTypeGrid value={typeField.value} onChange={handleTypeChange} />
+      <FieldRow>
+        <DateField
+          control={control}
+          name="startDate"
+          label={allowsRange ? t('entry.from') : t('common.date')}
+          formatValue={formatValue}
+        />
+        {allowsRange && (
+          <DateField
+            control={control}
+            name="endDate"
+            label={t('entry.until')}
+            isOptional
+            fallbackDate={startDate}
+            formatValue={formatValue}
+          />
+        )}
+      </FieldRow>
+      {hoursConstraints && (
+        <TextField
+          control={control}
+          name="hours"
+          label={hoursConstraints.isOptional ? t('entry.optionalHours') : t('entry.hours')}
+          inputMode="decimal"
+        />
+      )}
+      <TextField control={control} name="label" label={t('entry.label')} />
+    </>
+  );
+}

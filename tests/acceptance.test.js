@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { completeFirstRun, openDay, openEntryForm } from './support/calendarSteps';
+import { fillField, getButton, pickDate, pressButton, selectRadio } from './support/interactions';
+import { readStoredState, renderApp, renderNewInstall, restartApp } from './support/renderApp';
+
+test('check 1, rotation: marks 1 and 4 March as own shift II and 2 March as III', async () => {
+  await renderNewInstall();
+
+  await completeFirstRun();
+
+  expect(getButton('Saturday 1 March 2025, shift II, your shift')).toBeOnTheScreen();
+  expect(getButton('Tuesday 4 March 2025, shift II, your shift')).toBeOnTheScreen();
+  expect(getButton('Sunday 2 March 2025, shift III')).toBeOnTheScreen();
+});
+
+test('check 2, day sheet: shows the saved overtime and note after a restart', async () => {
+  const services = await renderApp();
+  await openEntryForm('14 March', 'Overtime');
+  await fillField('Hours', '6');
+  await pressButton('Save');
+  await pressButton('Add a note');
+  await fillField('Note', 'engine fire');
+  await pressButton('Save');
+
+  await restartApp(services);
+  await openDay('14 March');
+
+  expect(getButton('Overtime, 6 h')).toBeOnTheScreen();
+  expect(getButton('Note, engine fire')).toBeOnTheScreen();
+});
+
+test('check 3, hours summary: 60 shifts with 2 on leave and 10 h overtime give 1,450 h', async () => {
+  await renderApp();
+  await openEntryForm('4 March', 'Leave');
+  await pickDate('Until', '2025-03-07');
+  await pressButton('Save');
+  await pressButton('Close');
+  await openEntryForm('14 March', 'Overtime');
+  await fillField('Hours', '10');
+  await pressButton('Save');
+  await pressButton('Close');
+
+  await pressButton('Half-year');
+
+  expect(getButton('Leave on shift days, 2 days, 48 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Worked, 1,450 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Norm, 1,032 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/\+418 h, over the norm/)).toBeOnTheScreen();
+});
+
+test('check 4, sick leave: removes 24 shift hours and shows 1 sick day', async () => {
+  await renderApp();
+  await openEntryForm('4 March', 'Sick leave');
+  await pressButton('Save');
+  await pressButton('Close');
+
+  await pressButton('Half-year');
+
+  expect(getButton('Shift hours, 59 shifts, 1,416 h')).toBeOnTheScreen();
+  expect(getButton('Sick leave, 1 day, 1 on your shift, 0 h')).toBeOnTheScreen();
+});
+
+test('check 5, validation: blocks a day off on a date that has leave', async () => {
+  const services = await renderApp();
+  await openEntryForm('4 March', 'Leave');
+  await pressButton('Save');
+
+  await pressButton('Add entry');
+  await selectRadio('Day off');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/This day already has leave/);
+  expect(readStoredState(services, 'schedule').entries).toMatchObject([{ type: 'leave' }]);
+});
