@@ -2,8 +2,10 @@ import { isExclusiveType } from '../domain/entryTypes';
 import { t } from '.';
 import { formatDate, joinLabel } from './format';
 
+const TYPE_NAMES = t('entryTypes', { returnObjects: true });
+
 function describeEntry({ type, hours }) {
-  const typeName = t(`entryTypes.${type}`).toLowerCase();
+  const typeName = TYPE_NAMES[type].toLowerCase();
   return isExclusiveType(type) || hours === 0
     ? typeName
     : t('calendar.spoken.entryWithHours', { typeName, count: hours });

@@ -10,35 +10,15 @@ import { getDayOfMonth } from '../../domain/dates';
 import { t } from '../../i18n';
 import { describeDay } from '../../i18n/describeDay';
 import { createStylesHook } from '../../theme/createStylesHook';
-import { layout } from '../../theme/layout';
 import { GRID_MAX_FONT_SCALE, radius, spacing } from '../../theme/tokens';
 import { NOTE_ICON } from './dayBadges';
 
-const MAX_MARK_COUNT = 2;
+const MARK_SIZE = 20;
 const ADJACENT_MONTH_COLORS = { textTone: 'muted', shiftTone: 'muted' };
 
-function DayMarks({ day }) {
-  const styles = useStyles();
-  const marks = day.entries.map(({ type }) => ({ name: ENTRY_TYPE_ICONS[type], tone: type }));
-  if (day.note) {
-    marks.push({ name: NOTE_ICON, tone: 'default' });
-  }
-  const visibleMarks = marks.length > MAX_MARK_COUNT ? marks.slice(0, MAX_MARK_COUNT - 1) : marks;
-  const hiddenCount = marks.length - visibleMarks.length;
-  return (
-    <View style={styles.marks}>
-      {visibleMarks.map((mark, index) => (
-        <View key={index} style={[layout.center, styles.mark]}>
-          <Icon {...mark} size="xs" />
-        </View>
-      ))}
-      {hiddenCount > 0 && (
-        <View style={[layout.center, styles.mark]}>
-          <Text variant="labelSmall" allowFontScaling={false}>{`+${hiddenCount}`}</Text>
-        </View>
-      )}
-    </View>
-  );
+function listMarks({ entries, note }) {
+  const marks = entries.map(({ type }) => ({ name: ENTRY_TYPE_ICONS[type], tone: type }));
+  return note ? [...marks, { name: NOTE_ICON, tone: 'default' }] : marks;
 }
 
 export function DayCell({ day, isToday, isInMonth, onSelect }) {
@@ -48,6 +28,7 @@ export function DayCell({ day, isToday, isInMonth, onSelect }) {
     ? getDayColors(theme, day)
     : ADJACENT_MONTH_COLORS;
   const isAbsentFromOwnShift = isInMonth && day.isOwnShift && !day.isOnDuty;
+  const marks = listMarks(day);
   return (
     <Touchable
       aria-label={describeDay(day)}
@@ -71,7 +52,17 @@ export function DayCell({ day, isToday, isInMonth, onSelect }) {
           {day.shift}
         </Text>
       </View>
-      {(day.entries.length > 0 || day.note) && <DayMarks day={day} />}
+      {marks.length > 0 && <Icon {...marks[0]} size="xs" style={[styles.mark, styles.firstMark]} />}
+      {marks.length === 2 && (
+        <Icon {...marks[1]} size="xs" style={[styles.mark, styles.secondMark]} />
+      )}
+      {marks.length > 2 && (
+        <Text
+          variant="labelSmall"
+          allowFontScaling={false}
+          style={[styles.mark, styles.secondMark]}
+        >{`+${marks.length - 1}`}</Text>
+      )}
     </Touchable>
   );
 }
@@ -79,7 +70,6 @@ export function DayCell({ day, isToday, isInMonth, onSelect }) {
 const useStyles = createStylesHook(({ colors }) => ({
   cell: {
     flex: 1,
-    justifyContent: 'space-between',
     minHeight: 50,
     paddingVertical: spacing.xs,
     borderRadius: radius.cell,
@@ -98,11 +88,16 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'space-between',
     paddingHorizontal: '9%',
   },
-  marks: { flexDirection: 'row', gap: 1, paddingHorizontal: '7%' },
+  firstMark: { left: '7%' },
+  secondMark: { right: '7%' },
   mark: {
-    flexShrink: 1,
-    width: 20,
-    height: 20,
+    position: 'absolute',
+    bottom: spacing.xs,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    lineHeight: MARK_SIZE,
+    textAlign: 'center',
+    overflow: 'hidden',
     borderRadius: radius.pill,
     backgroundColor: colors.background,
   },
