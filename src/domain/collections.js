@@ -31,3 +31,11 @@ export function upsertRecord(records, record) {
     ? records.map((existing) => (existing.id === record.id ? record : existing))
     : [...records, record];
 }
+
+export function findRecord(records, id) {
+  return records.find((record) => record.id === id);
+}
+
+export function removeRecord(records, id) {
+  return records.filter((record) => record.id !== id);
+}

@@ -3,6 +3,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isWeekend } from 'date-fns/isWeekend';
@@ -38,6 +39,20 @@ export function addCalendarMonths(date, monthCount) {
 /** Returns the number of days from `startDate` to `endDate`; negative if `endDate` is earlier. */
 export function getDayOffset(startDate, endDate) {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+}
+
+/**
+ * Adds the interval from `startDate` to `endDate` to `date`. The interval counts in months if it is
+ * a whole number of months, so that one year remains one year across a leap day.
+ */
+export function repeatInterval(startDate, endDate, date) {
+  const monthCount = differenceInCalendarMonths(
+    parseCalendarDate(endDate),
+    parseCalendarDate(startDate),
+  );
+  return addCalendarMonths(startDate, monthCount) === endDate
+    ? addCalendarMonths(date, monthCount)
+    : addCalendarDays(date, getDayOffset(startDate, endDate));
 }
 
 /** Lists the dates from `startDate` through `endDate`. */

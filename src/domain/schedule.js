@@ -1,17 +1,20 @@
 import { z } from 'zod';
 
 import { ENTRY_TYPES, isExclusiveType, MAX_ENTRY_HOURS } from './entryTypes';
-import { calendarDateSchema, idSchema, timestampSchema } from './schemas';
-
-export const MAX_LABEL_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 2000;
+import {
+  calendarDateSchema,
+  idSchema,
+  longTextSchema,
+  nameSchema,
+  timestampSchema,
+} from './schemas';
 
 export const entrySchema = z.object({
   id: idSchema,
   date: calendarDateSchema,
   type: z.enum(ENTRY_TYPES),
   hours: z.number().min(0).max(MAX_ENTRY_HOURS),
-  label: z.string().max(MAX_LABEL_LENGTH).nullable(),
+  label: nameSchema.nullable(),
   seriesId: idSchema.optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -19,7 +22,7 @@ export const entrySchema = z.object({
 
 export const noteSchema = z.object({
   date: calendarDateSchema,
-  text: z.string().min(1).max(MAX_NOTE_LENGTH),
+  text: longTextSchema.min(1),
 });
 
 function hasUniqueExclusiveDates(entries) {

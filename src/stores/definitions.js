@@ -1,3 +1,4 @@
+import { fleetSchema } from '../domain/fleet';
 import { scheduleSchema } from '../domain/schedule';
 import { settingsSchema } from '../domain/settings';
 
@@ -12,6 +13,12 @@ export const STORE_DEFINITIONS = [
     name: 'schedule',
     schema: scheduleSchema,
     initialState: { entries: [], notes: [] },
+    migrations: [],
+  },
+  {
+    name: 'vehicles',
+    schema: fleetSchema,
+    initialState: { vehicles: [], logs: [] },
     migrations: [],
   },
 ];

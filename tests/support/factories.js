@@ -37,3 +37,40 @@ export function createEntry({ type = 'overtime', ...overrides } = {}) {
 export function createSchedule(entries = [], notes = []) {
   return { entries: entries.map(createEntry), notes };
 }
+
+export function createVehicle(overrides) {
+  return {
+    id: 'pumper',
+    callSign: '301-21',
+    type: 'Rescue pumper',
+    plate: '',
+    year: null,
+    seats: null,
+    notes: '',
+    ...overrides,
+  };
+}
+
+export function createLog(overrides) {
+  return {
+    id: randomUUID(),
+    vehicleId: 'pumper',
+    date: '2025-03-11',
+    text: '',
+    resolved: false,
+    createdAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function createFault(overrides) {
+  return createLog({ kind: 'fault', text: 'Pump leaks', ...overrides });
+}
+
+export function createInspection(overrides) {
+  return createLog({ kind: 'inspection', title: 'Service', result: 'passed', ...overrides });
+}
+
+export function createFleet(logs = [], vehicles = [createVehicle()]) {
+  return { vehicles, logs };
+}
