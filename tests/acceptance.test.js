@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeFirstRun, openDay, openEntryForm } from './support/calendarSteps';
-import { fillField, getButton, pickDate, pressButton, selectRadio } from './support/interactions';
+import { createFleet } from './support/factories';
+import {
+  fillField,
+  getButton,
+  openTab,
+  pickDate,
+  pressButton,
+  selectRadio,
+} from './support/interactions';
 import { readStoredState, renderApp, renderNewInstall, restartApp } from './support/renderApp';
 
 test('check 1, rotation: marks 1 and 4 March as own shift II and 2 March as III', async () => {
@@ -72,4 +80,22 @@ test('check 5, validation: blocks a day off on a date that has leave', async () 
 
   expect(screen.getByRole('alert')).toHaveTextContent(/This day already has leave/);
   expect(readStoredState(services, 'schedule').entries).toMatchObject([{ type: 'leave' }]);
+});
+
+test('check 10, vehicle fault: the list shows a badge until the fault is resolved', async () => {
+  await renderApp({ vehicles: createFleet() });
+  await openTab('Vehicles');
+  await pressButton(/^301-21/);
+  await pressButton('Add to log');
+  await fillField('What is wrong?', 'Pump leaks');
+  await pressButton('Save fault');
+  await pressButton('Back');
+  expect(getButton('301-21, Rescue pumper, 1 open fault')).toBeOnTheScreen();
+
+  await pressButton(/^301-21/);
+  await pressButton('Resolve, Pump leaks');
+  await pressButton('Resolve');
+  await pressButton('Back');
+
+  expect(getButton('301-21, Rescue pumper, Ready')).toBeOnTheScreen();
 });

@@ -10,4 +10,10 @@ export const browserFiles = {
   async shareJson({ fileName, text }) {
     downloadFile(fileName, text, 'application/json');
   },
+  async sharePdf({ fileName, html }) {
+    downloadFile(`${fileName}.html`, html, 'text/html');
+  },
+  async shareText(text) {
+    downloadFile('shared.txt', text, 'text/plain');
+  },
 };

@@ -1,15 +1,19 @@
 import { createInitialSettings } from '../../src/domain/settings';
 import { createSampleSchedule, generateSchedule } from './schedule';
+import { createSampleFleet, generateFleet } from './vehicles';
 
 const LARGE_YEAR_COUNT = 10;
 
 function createSampleStates(settings, today) {
-  return { schedule: createSampleSchedule(settings, today) };
+  return { schedule: createSampleSchedule(settings, today), vehicles: createSampleFleet(today) };
 }
 
 /** Generates the data of a heavy user after `yearCount` years, ending on `today`. */
 export function generateStates(today, yearCount) {
-  return { schedule: generateSchedule(today, yearCount) };
+  return {
+    schedule: generateSchedule(today, yearCount),
+    vehicles: generateFleet(today, yearCount),
+  };
 }
 
 /** `dataSetName` is "new" (no data), "empty" (settings only), "large" (ten years) or the sample. */

@@ -45,6 +45,10 @@ export class PreviewApp {
     await this.getByRole('textbox', label).fill(text);
   }
 
+  async searchList(text) {
+    await this.page.getByRole('search').fill(text);
+  }
+
   async pickDate(label, date) {
     await this.pressButton(new RegExp(`^${label}`));
     await this.page.getByLabel('Selected date').fill(date);

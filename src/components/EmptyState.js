@@ -38,7 +38,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, isCompact, 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  container: { flexGrow: 1, gap: spacing.sm, padding: spacing.xl },
   circle: { width: 112, height: 112, marginBottom: spacing.md, borderRadius: radius.pill },
   compactCircle: { width: 56, height: 56, marginBottom: spacing.xs },
   text: { alignSelf: 'stretch' },

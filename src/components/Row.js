@@ -16,6 +16,7 @@ export function Row({
   tone,
   title,
   subtitle,
+  subtitleTone = 'muted',
   value,
   statusLabel,
   maxLineCount = 2,
@@ -30,7 +31,7 @@ export function Row({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text tone="muted" numberOfLines={maxLineCount}>
+          <Text tone={subtitleTone} numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}

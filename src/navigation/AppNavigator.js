@@ -4,7 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 
 import { layout } from '../theme/layout';
-import { INITIAL_TAB_NAME, TABS } from './routes';
+import { FULL_SCREENS, INITIAL_TAB_NAME, TABS } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -45,7 +45,10 @@ export function AppNavigator() {
   const theme = useTheme();
   return (
     <NavigationContainer theme={theme.navigation}>
-      <TabNavigator />
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {renderStackScreens(FULL_SCREENS)}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

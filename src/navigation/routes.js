@@ -1,5 +1,9 @@
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { HoursSummaryScreen } from '../screens/hours/HoursSummaryScreen';
+import { VehicleDetailScreen } from '../screens/vehicles/detail/VehicleDetailScreen';
+import { VehicleListScreen } from '../screens/vehicles/list/VehicleListScreen';
+import { LogFormScreen } from '../screens/vehicles/logForm/LogFormScreen';
+import { VehicleFormScreen } from '../screens/vehicles/VehicleFormScreen';
 
 export const INITIAL_TAB_NAME = 'calendar';
 
@@ -11,4 +15,13 @@ export const TABS = [
     activeIcon: 'calendar-month',
     screens: { Calendar: CalendarScreen, HoursSummary: HoursSummaryScreen },
   },
+  {
+    name: 'vehicles',
+    icon: 'truck-outline',
+    activeIcon: 'truck',
+    screens: { VehicleList: VehicleListScreen, VehicleDetail: VehicleDetailScreen },
+  },
 ];
+
+/** Screens that cover the tab bar and can be opened from any tab. */
+export const FULL_SCREENS = { VehicleForm: VehicleFormScreen, LogForm: LogFormScreen };

@@ -1,5 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+// A4 with 15 mm margins, in points. Android takes its margins from the document's @page rule.
+const A4_PAGE = { width: 595, height: 842, margins: { top: 42, right: 42, bottom: 42, left: 42 } };
 
 function createExportFile(fileName) {
   const exportDirectory = new Directory(Paths.cache, 'exports');
@@ -14,5 +19,16 @@ export const files = {
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  async sharePdf({ fileName, html }) {
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+    const file = createExportFile(fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
   },
 };

@@ -18,8 +18,17 @@ export const layout = StyleSheet.create({
     gap: spacing.sm,
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  spreadWrap: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   column: { gap: spacing.md },
   compactColumn: { gap: spacing.sm },
+  tightColumn: { gap: spacing.xs },
   screenContent: {
     flexGrow: 1,
     gap: spacing.md,

@@ -3,7 +3,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
-const ANIMATION_DURATION_MS = 500;
+const ANIMATION_DURATION_MS = 800;
 const SHEET_CONTAINER_LAYOUT = { x: 0, y: 0, width: 390, height: 800 };
 const SHEET_PART_LAYOUT = { ...SHEET_CONTAINER_LAYOUT, height: 100 };
 

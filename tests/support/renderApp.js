@@ -21,7 +21,7 @@ function createTestServices(states) {
     firstWeekday: 1,
     appearance: { setThemeName: jest.fn(), setBackgroundColor: jest.fn() },
     datePicker: { hasOwnDialog: false, Picker: TextDatePicker },
-    files: { shareJson: jest.fn() },
+    files: { shareJson: jest.fn(), sharePdf: jest.fn(), shareText: jest.fn() },
   };
 }
 

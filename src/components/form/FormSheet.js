@@ -4,15 +4,14 @@ import { View } from 'react-native';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlay/Sheet';
-import { useAction } from '../useAction';
+import { DeleteButton } from './DeleteButton';
 import { useFormSubmit } from './useFormSubmit';
 
 /**
- * A sheet with Cancel and Save that closes once `onSave(values)` resolves. With `onDelete` it has a
- * delete button, and closes if `onDelete` resolves to true. `summary` stays above the buttons.
+ * A sheet with Cancel and Save that closes after `onSave(values)` or the optional `onDelete()`
+ * resolves. `summary` stays visible above the buttons.
  */
 export function FormSheet({
   form,
@@ -26,26 +25,13 @@ export function FormSheet({
   const sheetRef = useRef(null);
   const closeSheet = () => sheetRef.current?.close();
   const { submitForm, isBusy, errorMessage } = useFormSubmit(form, { onSave, onSaved: closeSheet });
-  const [handleDelete, isDeleting] = useAction(async () => {
-    if (await onDelete()) {
-      closeSheet();
-    }
-  });
 
   return (
     <Sheet
       ref={sheetRef}
       isDirty={form.formState.isDirty}
       headerAction={
-        onDelete && (
-          <IconButton
-            icon="trash-can-outline"
-            tone="error"
-            label={deleteLabel}
-            isBusy={isDeleting}
-            onPress={handleDelete}
-          />
-        )
+        onDelete && <DeleteButton label={deleteLabel} onDelete={onDelete} onDeleted={closeSheet} />
       }
       footer={
         <>

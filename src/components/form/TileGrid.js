@@ -1,42 +1,44 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { Card } from '../../../components/Card';
-import { ENTRY_TYPE_ICONS } from '../../../components/entryTypeIcons';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { ENTRY_TYPES } from '../../../domain/entryTypes';
-import { t } from '../../../i18n';
-import { radius, spacing } from '../../../theme/tokens';
+import { toPercentage } from '../../theme/layout';
+import { radius, spacing } from '../../theme/tokens';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 // The narrowest screen on which the longest label fits its tile at a font scale of 1.
 const MIN_SCREEN_WIDTH = 320;
+// The share of a row that its tiles take before they grow; the rest is left for the gaps.
+const ROW_FRACTION = 0.9;
 
-export function EntryTypeGrid({ value, onChange }) {
+/** A radio group of `options` (`{ value, label, icon, tone }`) in `columnCount` columns. */
+export function TileGrid({ label, options, columnCount, value, onChange }) {
   const { tones } = useTheme();
   const { width } = useWindowDimensions();
+  const flexBasis = toPercentage(ROW_FRACTION / columnCount);
   return (
-    <View role="radiogroup" aria-label={t('entry.type')} style={styles.grid}>
-      {ENTRY_TYPES.map((type) => {
-        const label = t(`entryTypes.${type}`);
-        const { color, container } = tones[type];
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const { color, container } = tones[option.tone];
         const selectedStyle = { backgroundColor: container, boxShadow: `inset 0 0 0 2px ${color}` };
         return (
           <Card
-            key={type}
+            key={option.value}
             role="radio"
-            aria-label={label}
-            aria-checked={type === value}
-            onPress={() => onChange(type)}
-            style={[styles.tile, type === value && selectedStyle]}
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tile, { flexBasis }, isSelected && selectedStyle]}
           >
-            <Icon name={ENTRY_TYPE_ICONS[type]} tone={type} size="lg" />
+            <Icon name={option.icon} tone={option.tone} size="lg" />
             <Text
               variant="labelSmall"
               isCentered
               maxFontSizeMultiplier={Math.max(1, width / MIN_SCREEN_WIDTH)}
             >
-              {label}
+              {option.label}
             </Text>
           </Card>
         );
@@ -48,7 +50,6 @@ export function EntryTypeGrid({ value, onChange }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   tile: {
-    flexBasis: '18%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,

@@ -2,7 +2,10 @@
 import { z } from 'zod';
 
 import { parseDecimal } from '../../domain/numbers';
+import { calendarDateSchema } from '../../domain/schemas';
 import { t } from '../../i18n';
+
+const DIGITS_PATTERN = /^\d+$/;
 
 /** Trimmed text. It may be empty unless `requiredMessage` is given. */
 export function createTextSchema({ maxLength, requiredMessage }) {
@@ -15,6 +18,11 @@ export function createTextSchema({ maxLength, requiredMessage }) {
   return requiredMessage ? schema.min(1, requiredMessage) : schema;
 }
 
+/** A calendar date that is not after `today`. */
+export function createPastDateSchema(today) {
+  return calendarDateSchema.refine((date) => date <= today, t('validation.futureDate'));
+}
+
 /** Returns the message for invalid number input, or null if `text` is valid. */
 export function getNumberError(text, { min, max, isInteger, isOptional }) {
   if (isOptional && text.trim() === '') {
@@ -23,7 +31,9 @@ export function getNumberError(text, { min, max, isInteger, isOptional }) {
   const value = parseDecimal(text);
   const isInRange = value !== null && value >= min && value <= max;
   if (isInteger) {
-    return isInRange && Number.isInteger(value) ? null : t('validation.integer', { min, max });
+    return isInRange && DIGITS_PATTERN.test(text.trim())
+      ? null
+      : t('validation.integer', { min, max });
   }
   if (value === null && text.trim() !== '') {
     return t('validation.decimalFormat');

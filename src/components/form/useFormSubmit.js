@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getSaveErrorMessage } from '../getSaveErrorMessage';
+import { showInvalidFormToast } from '../overlay/toasts';
 
 /**
  * Runs a form's submission: validation, the optional `confirmSave(values)`, `onSave(values)` and
@@ -23,7 +24,7 @@ export function useFormSubmit(form, { confirmSave, onSave, onSaved }) {
     } catch (error) {
       setErrorMessage(getSaveErrorMessage(error));
     }
-  });
+  }, showInvalidFormToast);
 
   return { submitForm, isBusy: form.formState.isSubmitting || isSaved, errorMessage };
 }

@@ -23,6 +23,11 @@ export function showToast(message) {
   presentToast('success', message);
 }
 
+/** Reports a rejected submission, whose invalid field may be scrolled out of view. */
+export function showInvalidFormToast() {
+  presentToast('error', t('validation.invalidForm'));
+}
+
 export function showErrorToast(message, onRetry) {
   presentToast('error', message, { action: { label: t('common.retry'), onPress: onRetry } });
 }

@@ -3,5 +3,13 @@ import common from './common.json';
 import hours from './hours.json';
 import onboarding from './onboarding.json';
 import recovery from './recovery.json';
+import vehicles from './vehicles.json';
 
-export const englishCatalogue = { ...common, ...onboarding, ...recovery, ...calendar, ...hours };
+export const englishCatalogue = {
+  ...common,
+  ...onboarding,
+  ...recovery,
+  ...calendar,
+  ...hours,
+  ...vehicles,
+};

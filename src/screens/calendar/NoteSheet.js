@@ -5,12 +5,13 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { showUndoToast } from '../../components/overlay/toasts';
-import { MAX_NOTE_LENGTH, setNote } from '../../domain/schedule';
+import { setNote } from '../../domain/schedule';
+import { MAX_LONG_TEXT_LENGTH } from '../../domain/schemas';
 import { useStores } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 
-const noteFormSchema = z.object({ text: createTextSchema({ maxLength: MAX_NOTE_LENGTH }) });
+const noteFormSchema = z.object({ text: createTextSchema({ maxLength: MAX_LONG_TEXT_LENGTH }) });
 
 export function NoteSheet({ day, onClose }) {
   const stores = useStores();
@@ -26,11 +27,6 @@ export function NoteSheet({ day, onClose }) {
     }
   }
 
-  async function handleDelete() {
-    await saveNote({ text: '' });
-    return true;
-  }
-
   return (
     <FormSheet
       title={t('note.title')}
@@ -38,7 +34,7 @@ export function NoteSheet({ day, onClose }) {
       form={form}
       deleteLabel={t('note.delete')}
       onSave={saveNote}
-      onDelete={day.note && handleDelete}
+      onDelete={day.note && (() => saveNote({ text: '' }))}
       onClose={onClose}
     >
       <TextField control={form.control} name="text" label={t('note.title')} multiline autoFocus />

@@ -64,7 +64,7 @@ export function BalanceCard({ halfYearKey, summary }) {
         </View>
       </View>
       <HoursBar {...summary} />
-      <View style={[layout.spreadRow, styles.figures]}>
+      <View style={layout.spreadWrap}>
         <Figure
           label={t('hours.soFar')}
           hours={summary.workedHoursToDate}
@@ -84,7 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  figures: { flexWrap: 'wrap' },
   track: {
     height: 8,
     borderRadius: radius.pill,

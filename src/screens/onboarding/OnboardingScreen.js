@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/form/FormLayout';
 import { useFormSubmit } from '../../components/form/useFormSubmit';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { showInvalidFormToast } from '../../components/overlay/toasts';
 import { IdentityFields } from '../../components/profile/IdentityFields';
 import { identitySchema, rotationSchema } from '../../components/profile/profileSchema';
 import { RotationFields } from '../../components/profile/RotationFields';
@@ -39,20 +40,17 @@ export function OnboardingScreen() {
         createInitialSettings({ ...identity, ...rotation }, createId()),
       ),
   });
+  const handleNext = identityForm.handleSubmit(
+    (values) => setIdentity(values),
+    showInvalidFormToast,
+  );
   const handleBack = () => setIdentity(null);
   useBackHandler(handleBack, identity !== null);
 
   if (identity === null) {
     return (
       <Screen key="identity">
-        <FormLayout
-          footer={
-            <Button
-              label={t('onboarding.next')}
-              onPress={identityForm.handleSubmit((values) => setIdentity(values))}
-            />
-          }
-        >
+        <FormLayout footer={<Button label={t('onboarding.next')} onPress={handleNext} />}>
           <StepHeading
             stepNumber={1}
             title={t('onboarding.identityTitle')}

@@ -7,6 +7,7 @@ import { useDialogs } from '../../components/overlay/ChoiceDialogProvider';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { useAction } from '../../components/useAction';
+import { createFileName } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
@@ -32,7 +33,10 @@ export function RecoveryScreen({ storeName }) {
 
   const [handleSaveCopy, isSavingCopy] = useAction(async () => {
     const text = await stores.readStoredValue(storeName);
-    await files.shareJson({ fileName: `watchroom-recovered-${storeName}-${today}.json`, text });
+    await files.shareJson({
+      fileName: createFileName(['recovered', storeName, today], 'json'),
+      text,
+    });
   }, t('recovery.copyFailed'));
 
   const [handleReset] = useAction(async () => {

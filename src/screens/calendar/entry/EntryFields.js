@@ -1,14 +1,22 @@
 import { useController, useWatch } from 'react-hook-form';
 
+import { ENTRY_TYPE_ICONS } from '../../../components/entryTypeIcons';
 import { DateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { TextField } from '../../../components/form/TextField';
-import { getHoursConstraints } from '../../../domain/entryTypes';
+import { TileGrid } from '../../../components/form/TileGrid';
+import { ENTRY_TYPES, getHoursConstraints } from '../../../domain/entryTypes';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { formatCompactDate } from '../../../i18n/format';
 import { formatHoursInput } from './entryForm';
-import { EntryTypeGrid } from './EntryTypeGrid';
+
+const TYPE_OPTIONS = ENTRY_TYPES.map((type) => ({
+  value: type,
+  label: t(`entryTypes.${type}`),
+  icon: ENTRY_TYPE_ICONS[type],
+  tone: type,
+}));
 
 export function EntryFields({ form, allowsRange }) {
   const { control } = form;
@@ -28,7 +36,13 @@ export function EntryFields({ form, allowsRange }) {
 
   return (
     <>
-      <EntryTypeGrid value={typeField.value} onChange={handleTypeChange} />
+      <TileGrid
+        label={t('entry.type')}
+        options={TYPE_OPTIONS}
+        columnCount={5}
+        value={typeField.value}
+        onChange={handleTypeChange}
+      />
       <FieldRow>
         <DateField
           control={control}

@@ -10,8 +10,7 @@ import { getDayOffset } from '../../../domain/dates';
 import { isRangeDraft, MAX_RANGE_DAY_COUNT } from '../../../domain/entryPlan';
 import { ENTRY_TYPES, getDefaultHours, getHoursConstraints } from '../../../domain/entryTypes';
 import { parseDecimal } from '../../../domain/numbers';
-import { MAX_LABEL_LENGTH } from '../../../domain/schedule';
-import { calendarDateSchema } from '../../../domain/schemas';
+import { calendarDateSchema, MAX_NAME_LENGTH } from '../../../domain/schemas';
 import { t } from '../../../i18n';
 import { formatDate } from '../../../i18n/format';
 
@@ -78,7 +77,7 @@ const entryFieldsSchema = z.object({
   startDate: calendarDateSchema,
   endDate: calendarDateSchema.nullable(),
   hours: z.string(),
-  label: createTextSchema({ maxLength: MAX_LABEL_LENGTH }),
+  label: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
   replacesConflicts: z.boolean(),
   marksShiftsOff: z.boolean(),
 });

@@ -1,0 +1,89 @@
+import { useWatch } from 'react-hook-form';
+
+import { FormScreen } from '../../../components/form/FormScreen';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { showToast } from '../../../components/overlay/toasts';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { findRecord } from '../../../domain/collections';
+import { listVehicleLogs, saveLog } from '../../../domain/fleet';
+import { useServices } from '../../../hooks/useServices';
+import { useInitialStates, useStores } from '../../../hooks/useStores';
+import { useToday } from '../../../hooks/useToday';
+import { t } from '../../../i18n';
+import { joinCaption } from '../../../i18n/format';
+import { EquipmentFields } from './EquipmentFields';
+import { FaultFields } from './FaultFields';
+import { InspectionFields } from './InspectionFields';
+import { createLogFormSchema } from './logFormSchema';
+import { getEditedLogValues, getNewLogValues } from './logFormValues';
+import { useConfirmLog } from './useConfirmLog';
+
+const FIELDS_BY_KIND = {
+  inspection: InspectionFields,
+  fault: FaultFields,
+  addedEquipment: EquipmentFields,
+};
+const KIND_OPTIONS = Object.keys(FIELDS_BY_KIND).map((value) => ({
+  value,
+  label: t(`log.kinds.${value}`),
+}));
+
+/**
+ * Edits the record `logId` of `vehicleId`, or adds one of `kind`. A new inspection can take a
+ * `title`, and a new fault the `inspectionId` of a failed inspection.
+ */
+export function LogFormScreen({ route }) {
+  const { vehicleId, logId } = route.params;
+  const stores = useStores();
+  const { clock, createId } = useServices();
+  const today = useToday();
+  const { settings, vehicles: fleet } = useInitialStates();
+  const logs = listVehicleLogs(fleet, vehicleId);
+  const editedLog = findRecord(logs, logId);
+  const confirmLog = useConfirmLog(logs);
+  const form = useSchemaForm(
+    createLogFormSchema({ today, isResolved: editedLog?.resolved }),
+    editedLog ? getEditedLogValues(editedLog) : getNewLogValues(route.params, logs, today),
+  );
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  const Fields = FIELDS_BY_KIND[kind];
+
+  function createLog(values) {
+    const baseLog = editedLog ?? {
+      id: createId(),
+      vehicleId,
+      resolved: false,
+      author: settings.displayName,
+      createdAt: clock.getTimestamp(),
+    };
+    return { ...baseLog, ...values };
+  }
+
+  async function handleSave(values) {
+    await stores.update('vehicles', (state) => saveLog(state, createLog(values)));
+    showToast(t('logForm.saved'));
+  }
+
+  return (
+    <FormScreen
+      title={joinCaption([
+        editedLog ? t('logForm.editTitle') : t('log.add'),
+        findRecord(fleet.vehicles, vehicleId).callSign,
+      ])}
+      form={form}
+      submitLabel={t(`logForm.save.${kind}`)}
+      confirmSave={(values) => confirmLog(createLog(values))}
+      onSave={handleSave}
+    >
+      {!editedLog && (
+        <SegmentedControl
+          label={t('logForm.kind')}
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={(value) => form.setValue('kind', value)}
+        />
+      )}
+      <Fields form={form} fleet={fleet} logs={logs} editedLog={editedLog} />
+    </FormScreen>
+  );
+}
