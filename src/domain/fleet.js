@@ -21,6 +21,7 @@ export const VEHICLE_ICON_NAMES = [
   'ambulance',
   'boat',
 ];
+export const EQUIPMENT_LOG_KINDS = ['addedEquipment', 'removedEquipment'];
 export const INSPECTION_RESULTS = ['passed', 'failed'];
 export const MAX_CALL_SIGN_LENGTH = 24;
 export const MAX_PLATE_LENGTH = 12;
@@ -66,7 +67,7 @@ const logSchema = z.discriminatedUnion('kind', [
     inspectionId: idSchema.optional(),
   }),
   baseLogSchema.extend({
-    kind: z.literal('addedEquipment'),
+    kind: z.enum(EQUIPMENT_LOG_KINDS),
     compartment: nameSchema.optional(),
   }),
 ]);

@@ -1,3 +1,4 @@
+import { equipmentSchema } from '../domain/equipment';
 import { fleetSchema } from '../domain/fleet';
 import { scheduleSchema } from '../domain/schedule';
 import { settingsSchema } from '../domain/settings';
@@ -21,4 +22,5 @@ export const STORE_DEFINITIONS = [
     initialState: { vehicles: [], logs: [] },
     migrations: [],
   },
+  { name: 'equipment', schema: equipmentSchema, initialState: [], migrations: [] },
 ];

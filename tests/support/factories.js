@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getDefaultHours } from '../../src/domain/entryTypes';
+import { DEFAULT_ITEM_FIELDS } from '../../src/domain/equipment';
 
 export const TODAY = '2025-03-13';
 export const TIMESTAMP = '2025-03-01T08:00:00.000Z';
@@ -73,4 +74,8 @@ export function createInspection(overrides) {
 
 export function createFleet(logs = [], vehicles = [createVehicle()]) {
   return { vehicles, logs };
+}
+
+export function createItem(overrides) {
+  return { ...DEFAULT_ITEM_FIELDS, id: randomUUID(), name: 'Chainsaw', ...overrides };
 }
