@@ -82,6 +82,21 @@ test('check 5, validation: blocks a day off on a date that has leave', async () 
   expect(readStoredState(services, 'schedule').entries).toMatchObject([{ type: 'leave' }]);
 });
 
+test('check 9, equipment due: a 30-day interval last checked 20 days ago is due soon', async () => {
+  await renderApp();
+  await openTab('Equipment');
+  await pressButton('Add item');
+  await fillField('Name', 'Hydraulic cutter');
+  await pickDate('Last check', '2025-02-21');
+  await pressButton('30 days');
+  await pressButton('Save item');
+
+  await pressButton('Due soon 1');
+
+  expect(getButton('Hydraulic cutter, OK')).toBeOnTheScreen();
+  expect(screen.getByText('Due in 10 days')).toBeOnTheScreen();
+});
+
 test('check 10, vehicle fault: the list shows a badge until the fault is resolved', async () => {
   await renderApp({ vehicles: createFleet() });
   await openTab('Vehicles');

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, changeAppState } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { createItem } from './support/factories';
+import { advanceTime, changeAppState, openTab, pressButton } from './support/interactions';
+import { readStoredState, renderApp } from './support/renderApp';
 
 function getTodayCell() {
   return screen.getByHintText('Today');
@@ -28,4 +29,13 @@ test('updates today on return to the foreground', async () => {
   await changeAppState('active');
 
   expect(getTodayCell()).toHaveAccessibleName(/^Friday 2 May 2025/);
+});
+
+test('Mark checked at 00:30 stores the local date', async () => {
+  const services = await renderApp({ now: '2025-03-13T00:30', equipment: [createItem()] });
+  await openTab('Equipment');
+
+  await pressButton('Mark checked, Chainsaw');
+
+  expect(readStoredState(services, 'equipment')[0].lastCheck).toBe('2025-03-13');
 });

@@ -1,18 +1,26 @@
 import { createInitialSettings } from '../../src/domain/settings';
+import { createSampleEquipment, generateEquipment } from './equipment';
 import { createSampleSchedule, generateSchedule } from './schedule';
 import { createSampleFleet, generateFleet } from './vehicles';
 
 const LARGE_YEAR_COUNT = 10;
 
 function createSampleStates(settings, today) {
-  return { schedule: createSampleSchedule(settings, today), vehicles: createSampleFleet(today) };
+  const vehicles = createSampleFleet(today);
+  return {
+    schedule: createSampleSchedule(settings, today),
+    vehicles,
+    equipment: createSampleEquipment(vehicles, today),
+  };
 }
 
 /** Generates the data of a heavy user after `yearCount` years, ending on `today`. */
 export function generateStates(today, yearCount) {
+  const vehicles = generateFleet(today, yearCount);
   return {
     schedule: generateSchedule(today, yearCount),
-    vehicles: generateFleet(today, yearCount),
+    vehicles,
+    equipment: generateEquipment(vehicles, today, yearCount),
   };
 }
 

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
+import { formatNumber } from '../i18n/format';
 import { createStylesHook } from '../theme/createStylesHook';
 import { layout } from '../theme/layout';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
@@ -7,19 +8,20 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, trailingIcon, isSelected, ...touchableProps }) {
+export function Chip({ label, count, trailingIcon, isSelected, ...touchableProps }) {
   const styles = useStyles();
+  const text = count === undefined ? label : `${label} ${formatNumber(count)}`;
   const tone = isSelected ? 'primary' : 'default';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={text}
       aria-selected={isSelected}
       style={styles.target}
       {...touchableProps}
     >
       <View style={[layout.center, styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="labelLarge" tone={tone} numberOfLines={1} style={layout.shrink}>
-          {label}
+          {text}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} tone={tone} />}
       </View>

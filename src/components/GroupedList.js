@@ -8,12 +8,19 @@ import { SectionTitle } from './SectionTitle';
 
 function GroupedRow({ section, index, children }) {
   const isFirst = index === 0;
-  const isLast = index === section.items.length - 1;
+  const joinsPrevious = !section.hasSeparateCards && !isFirst;
+  const joinsNext = !section.hasSeparateCards && index < section.items.length - 1;
   return (
     <>
       {isFirst && <SectionTitle title={section.title} style={styles.title} />}
-      <Card hasRows style={[!isFirst && styles.continuedTop, !isLast && styles.continuedBottom]}>
-        {!isFirst && <Divider />}
+      <Card
+        hasRows
+        style={[
+          joinsPrevious ? styles.continuedTop : styles.separateTop,
+          joinsNext && styles.continuedBottom,
+        ]}
+      >
+        {joinsPrevious && <Divider />}
         {children}
       </Card>
     </>
@@ -21,8 +28,8 @@ function GroupedRow({ section, index, children }) {
 }
 
 /**
- * A List that draws each of `sections` (`{ title, items }`) as one card under its title. Items
- * have an `id`, and a section without items is omitted.
+ * A List that draws each of `sections` (`{ title, items }`) as one card under its title, or as a
+ * card per item if it `hasSeparateCards`. Items have an `id`, and an empty section is omitted.
  */
 export function GroupedList({ sections, renderItem, ...listProps }) {
   const rows = sections.flatMap((section) =>
@@ -43,7 +50,8 @@ export function GroupedList({ sections, renderItem, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.lg, marginBottom: spacing.sm },
+  title: { marginTop: spacing.lg },
+  separateTop: { marginTop: spacing.sm },
   continuedTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   continuedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

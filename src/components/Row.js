@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { joinLabel } from '../i18n/format';
 import { layout } from '../theme/layout';
 import { spacing } from '../theme/tokens';
+import { Badge } from './Badge';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * An icon tile, a title with a subtitle, a `value` and trailing `children`. With `onPress` it is a
- * button whose label is its text followed by `statusLabel`, which describes the children.
+ * An icon tile, a title with a `badge` (Badge props), a subtitle, a `value` and trailing `children`.
+ * With `onPress` it is a button labelled with its text.
  */
 export function Row({
   icon,
@@ -18,7 +19,7 @@ export function Row({
   subtitle,
   subtitleTone = 'muted',
   value,
-  statusLabel,
+  badge,
   maxLineCount = 2,
   onPress,
   children,
@@ -27,9 +28,12 @@ export function Row({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={layout.fill}>
-        <Text variant="titleSmall" numberOfLines={maxLineCount}>
-          {title}
-        </Text>
+        <View style={layout.spreadWrap}>
+          <Text variant="titleSmall" numberOfLines={maxLineCount} style={layout.shrink}>
+            {title}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
         {Boolean(subtitle) && (
           <Text tone={subtitleTone} numberOfLines={maxLineCount}>
             {subtitle}
@@ -49,7 +53,7 @@ export function Row({
   }
   return (
     <Touchable
-      aria-label={joinLabel([title, subtitle, value, statusLabel])}
+      aria-label={joinLabel([title, subtitle, value, badge?.label])}
       onPress={() => onPress()}
       style={[layout.row, styles.row]}
     >

@@ -72,3 +72,8 @@ export function joinCaption(parts) {
 export function joinLabel(parts) {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Joins the non-empty `lines` of a text. */
+export function joinLines(lines) {
+  return lines.filter(Boolean).join('\n');
+}

@@ -1,4 +1,6 @@
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { EquipmentListScreen } from '../screens/equipment/EquipmentListScreen';
+import { ItemFormScreen } from '../screens/equipment/ItemFormScreen';
 import { HoursSummaryScreen } from '../screens/hours/HoursSummaryScreen';
 import { VehicleDetailScreen } from '../screens/vehicles/detail/VehicleDetailScreen';
 import { VehicleListScreen } from '../screens/vehicles/list/VehicleListScreen';
@@ -21,7 +23,17 @@ export const TABS = [
     activeIcon: 'truck',
     screens: { VehicleList: VehicleListScreen, VehicleDetail: VehicleDetailScreen },
   },
+  {
+    name: 'equipment',
+    icon: 'toolbox-outline',
+    activeIcon: 'toolbox',
+    screens: { EquipmentList: EquipmentListScreen },
+  },
 ];
 
 /** Screens that cover the tab bar and can be opened from any tab. */
-export const FULL_SCREENS = { VehicleForm: VehicleFormScreen, LogForm: LogFormScreen };
+export const FULL_SCREENS = {
+  VehicleForm: VehicleFormScreen,
+  LogForm: LogFormScreen,
+  ItemForm: ItemFormScreen,
+};

@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { useDialogs } from '../overlay/ChoiceDialogProvider';
+import { useToastDismissal } from '../overlay/toasts';
 import { Screen } from '../Screen';
 import { DeleteButton } from './DeleteButton';
 import { FormLayout } from './FormLayout';
@@ -24,6 +25,7 @@ export function FormScreen({
   const navigation = useNavigation();
   const { confirmDiscard } = useDialogs();
   const leaveScreen = useLeaveGuard(form.formState.isDirty, confirmDiscard);
+  useToastDismissal();
   const { submitForm, isBusy, errorMessage } = useFormSubmit(form, {
     confirmSave,
     onSave,

@@ -6,6 +6,7 @@ import { layout } from '../../theme/layout';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlay/Sheet';
+import { useToastDismissal } from '../overlay/toasts';
 import { DeleteButton } from './DeleteButton';
 import { useFormSubmit } from './useFormSubmit';
 
@@ -24,6 +25,7 @@ export function FormSheet({
 }) {
   const sheetRef = useRef(null);
   const closeSheet = () => sheetRef.current?.close();
+  useToastDismissal();
   const { submitForm, isBusy, errorMessage } = useFormSubmit(form, { onSave, onSaved: closeSheet });
 
   return (

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -17,6 +18,13 @@ function presentToast(type, message, props = {}) {
     position: isOverlayOpen() ? 'top' : 'bottom',
     visibilityTime: props.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
+}
+
+/** Hides the toast on mount, so that its Undo cannot change the data from which a form started. */
+export function useToastDismissal() {
+  useEffect(() => {
+    Toast.hide();
+  }, []);
 }
 
 export function showToast(message) {

@@ -1,5 +1,6 @@
 import calendar from './calendar.json';
 import common from './common.json';
+import equipment from './equipment.json';
 import hours from './hours.json';
 import onboarding from './onboarding.json';
 import recovery from './recovery.json';
@@ -12,4 +13,5 @@ export const englishCatalogue = {
   ...calendar,
   ...hours,
   ...vehicles,
+  ...equipment,
 };

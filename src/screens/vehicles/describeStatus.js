@@ -47,3 +47,13 @@ export function listStatusBadges(status, today) {
     nextDeadline && nextDeadline.dueStatus !== 'notDue' && createDeadlineBadge(nextDeadline, today),
   ].filter(Boolean);
 }
+
+/** Counts the faulty or overdue overviews among `items`, or all of them if there are none. */
+export function createEquipmentBadge(items) {
+  const count = items.filter(
+    ({ isFaulty, checkStatus }) => isFaulty || checkStatus === 'overdue',
+  ).length;
+  return count > 0
+    ? { icon: 'toolbox', tone: 'warning', label: t('onBoard.problemCount', { count }) }
+    : { icon: 'toolbox-outline', label: t('onBoard.itemCount', { count: items.length }) };
+}

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 
-import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Row';
 import { t } from '../../../i18n';
 import { formatDate, joinCaption } from '../../../i18n/format';
@@ -17,10 +16,8 @@ export const LogRow = memo(function LogRowContent({ log, onPress }) {
       tone={tone}
       title={title}
       subtitle={joinCaption([formatDate(log.date, 'short'), detail])}
-      statusLabel={stateLabel}
+      badge={{ tone, label: stateLabel }}
       onPress={() => onPress(log)}
-    >
-      <Badge tone={tone} label={stateLabel} />
-    </Row>
+    />
   );
 });

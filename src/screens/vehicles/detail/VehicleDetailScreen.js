@@ -5,10 +5,12 @@ import { GroupedList } from '../../../components/GroupedList';
 import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { findRecord } from '../../../domain/collections';
 import { listVehicleLogs } from '../../../domain/fleet';
 import { sortNewestFirst } from '../../../domain/vehicleLogs';
 import { getVehicleStatus } from '../../../domain/vehicles';
+import { useItemOverviews } from '../../../hooks/useItemOverviews';
 import { useStoreState } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
@@ -18,18 +20,23 @@ import { KeyDataCard } from './KeyDataCard';
 import { LogSheet } from './LogSheet';
 import { ResolveSheet } from './ResolveSheet';
 import { useLogList } from './useLogList';
+import { useOnBoardList } from './useOnBoardList';
 import { VehicleMenu } from './VehicleMenu';
 
-function VehicleDetail({ vehicle, logs }) {
+function VehicleDetail({ vehicle, logs, items }) {
   const today = useToday();
   const status = useMemo(() => getVehicleStatus(logs, today), [logs, today]);
   const [openedLog, setOpenedLog] = useState(null);
   const [faultToResolve, setFaultToResolve] = useState(null);
-  const { controls, addButton, ...listProps } = useLogList({
-    vehicleId: vehicle.id,
-    logs,
-    onOpenLog: setOpenedLog,
-  });
+  const [viewName, setViewName] = useState('log');
+  const logList = useLogList({ vehicleId: vehicle.id, logs, onOpenLog: setOpenedLog });
+  const onBoardList = useOnBoardList({ vehicleId: vehicle.id, items });
+  // Both views fill one list, so that switching between them keeps the scroll position.
+  const { controls, addButton, ...listProps } = viewName === 'log' ? logList : onBoardList;
+  const viewOptions = [
+    { value: 'log', label: t('onBoard.log') },
+    { value: 'onBoard', label: t('onBoard.title', { itemCount: items.length }) },
+  ];
   return (
     <>
       <GroupedList
@@ -44,6 +51,12 @@ function VehicleDetail({ vehicle, logs }) {
               onResolve={setFaultToResolve}
             />
             <DeadlineCard vehicleId={vehicle.id} deadlines={status.inspectionDeadlines} />
+            <SegmentedControl
+              label={t('onBoard.view')}
+              options={viewOptions}
+              value={viewName}
+              onChange={setViewName}
+            />
             {controls}
           </>
         }
@@ -71,6 +84,7 @@ export function VehicleDetailScreen({ navigation, route }) {
     () => sortNewestFirst(listVehicleLogs(fleet, vehicleId)),
     [fleet, vehicleId],
   );
+  const items = useItemOverviews().filter((item) => item.vehicleId === vehicleId);
 
   if (!vehicle) {
     return (
@@ -94,9 +108,14 @@ export function VehicleDetailScreen({ navigation, route }) {
           label={t('vehicles.edit')}
           onPress={() => navigation.navigate('VehicleForm', { vehicleId })}
         />
-        <VehicleMenu vehicle={vehicle} logs={logs} onDeleted={navigation.goBack} />
+        <VehicleMenu
+          vehicle={vehicle}
+          logs={logs}
+          itemCount={items.length}
+          onDeleted={navigation.goBack}
+        />
       </Header>
-      <VehicleDetail vehicle={vehicle} logs={logs} />
+      <VehicleDetail vehicle={vehicle} logs={logs} items={items} />
     </Screen>
   );
 }

@@ -2,15 +2,16 @@ import { OverflowMenu } from '../../../components/OverflowMenu';
 import { useDialogs } from '../../../components/overlay/ChoiceDialogProvider';
 import { showUndoToast } from '../../../components/overlay/toasts';
 import { useAction } from '../../../components/useAction';
-import { removeVehicle } from '../../../domain/fleet';
+import { deleteVehicle } from '../../../domain/equipmentMoves';
 import { createFileName } from '../../../domain/text';
 import { useServices } from '../../../hooks/useServices';
 import { useStores } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
+import { joinLines } from '../../../i18n/format';
 import { createLogbookHtml } from '../sharing/createLogbookHtml';
 
-export function VehicleMenu({ vehicle, logs, onDeleted }) {
+export function VehicleMenu({ vehicle, logs, itemCount, onDeleted }) {
   const stores = useStores();
   const { files } = useServices();
   const { requestChoice } = useDialogs();
@@ -31,7 +32,10 @@ export function VehicleMenu({ vehicle, logs, onDeleted }) {
     const shareChoice = { value: 'share', label: t('logbook.shareFirst') };
     return requestChoice({
       title: t('vehicles.deleteTitle', { callSign }),
-      message: t('vehicles.deleteMessage', { count: logs.length }),
+      message: joinLines([
+        t('vehicles.deleteMessage', { count: logs.length }),
+        itemCount > 0 && t('onBoard.deleteMessage', { count: itemCount, callSign }),
+      ]),
       choices: logs.length > 0 ? [deleteChoice, shareChoice] : [deleteChoice],
     });
   }
@@ -43,7 +47,7 @@ export function VehicleMenu({ vehicle, logs, onDeleted }) {
       choice = await requestDeleteChoice();
     }
     if (choice === 'delete') {
-      const change = await stores.update('vehicles', (fleet) => removeVehicle(fleet, vehicle.id));
+      const change = await stores.updateMany((states) => deleteVehicle(states, vehicle));
       showUndoToast(t('vehicles.deleted', { callSign }), change);
       onDeleted();
     }

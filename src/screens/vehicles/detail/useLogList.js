@@ -8,12 +8,18 @@ import { FilterBar } from '../../../components/FilterBar';
 import { NoMatchState } from '../../../components/NoMatchState';
 import { groupByKey } from '../../../domain/collections';
 import { getMonthKey } from '../../../domain/dates';
+import { EQUIPMENT_LOG_KINDS } from '../../../domain/fleet';
 import { useSearch } from '../../../hooks/useSearch';
 import { t } from '../../../i18n';
 import { formatMonth } from '../../../i18n/format';
 import { LogRow } from './LogRow';
 
-const FILTER_KINDS = ['inspection', 'fault', 'addedEquipment'];
+/** Maps each filter, named after the kind that it adds, to the kinds that it shows. */
+const FILTERS = {
+  inspection: ['inspection'],
+  fault: ['fault'],
+  addedEquipment: EQUIPMENT_LOG_KINDS,
+};
 
 function getSearchFields({ title, text, compartment, resolutionNote, author }) {
   return [title, text, compartment, resolutionNote, author];
@@ -37,7 +43,9 @@ export function useLogList({ vehicleId, logs, onOpenLog }) {
   }
 
   return {
-    sections: groupByMonth(matches.filter((log) => kind === null || log.kind === kind)),
+    sections: groupByMonth(
+      matches.filter((log) => kind === null || FILTERS[kind].includes(log.kind)),
+    ),
     renderItem: (log) => <LogRow log={log} onPress={onOpenLog} />,
     emptyState: isEmpty ? (
       <EmptyState
@@ -56,7 +64,7 @@ export function useLogList({ vehicleId, logs, onOpenLog }) {
     controls: !isEmpty && (
       <FilterBar searchLabel={t('log.search')} query={query} onQueryChange={setQuery}>
         <Chip label={t('common.all')} isSelected={kind === null} onPress={() => setKind(null)} />
-        {FILTER_KINDS.map((filterKind) => (
+        {Object.keys(FILTERS).map((filterKind) => (
           <Chip
             key={filterKind}
             label={t(`log.filters.${filterKind}`)}

@@ -11,13 +11,14 @@ import { joinLabel } from '../../../i18n/format';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { layout } from '../../../theme/layout';
 import { radius, spacing } from '../../../theme/tokens';
-import { getStatusTone, listStatusBadges } from '../describeStatus';
+import { createEquipmentBadge, getStatusTone, listStatusBadges } from '../describeStatus';
 import { getVehicleIcon } from '../vehicleIcons';
 
-export const VehicleCard = memo(function VehicleCardContent({ vehicle, status }) {
+export const VehicleCard = memo(function VehicleCardContent({ vehicle, status, items }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const badges = listStatusBadges(status, useToday());
+  const statusBadges = listStatusBadges(status, useToday());
+  const badges = items ? [...statusBadges, createEquipmentBadge(items)] : statusBadges;
   return (
     <Card
       aria-label={joinLabel([

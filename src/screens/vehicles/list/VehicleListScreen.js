@@ -10,7 +10,9 @@ import { NoMatchState } from '../../../components/NoMatchState';
 import { Screen } from '../../../components/Screen';
 import { SearchBar } from '../../../components/SearchBar';
 import { useAction } from '../../../components/useAction';
+import { groupByKey } from '../../../domain/collections';
 import { filterOverviews, listVehicleOverviews } from '../../../domain/vehicles';
+import { useItemOverviews } from '../../../hooks/useItemOverviews';
 import { useSearch } from '../../../hooks/useSearch';
 import { useServices } from '../../../hooks/useServices';
 import { useStoreState } from '../../../hooks/useStores';
@@ -25,6 +27,8 @@ function getSearchFields({ vehicle }) {
 }
 
 function VehicleList({ overviews }) {
+  const items = useItemOverviews();
+  const itemsByVehicleId = useMemo(() => groupByKey(items, ({ vehicleId }) => vehicleId), [items]);
   const [filterName, setFilterName] = useState(null);
   const { query, setQuery, matches } = useSearch(overviews, getSearchFields);
 
@@ -37,7 +41,9 @@ function VehicleList({ overviews }) {
     <List
       items={filterOverviews(matches, filterName)}
       getKey={({ vehicle }) => vehicle.id}
-      renderItem={({ vehicle, status }) => <VehicleCard vehicle={vehicle} status={status} />}
+      renderItem={({ vehicle, status }) => (
+        <VehicleCard vehicle={vehicle} status={status} items={itemsByVehicleId.get(vehicle.id)} />
+      )}
       header={
         <>
           <FleetTiles

@@ -5,7 +5,9 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { showToast } from '../../../components/overlay/toasts';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { findRecord } from '../../../domain/collections';
+import { putItemOnVehicle } from '../../../domain/equipmentMoves';
 import { listVehicleLogs, saveLog } from '../../../domain/fleet';
+import { useCreateLog } from '../../../hooks/useCreateLog';
 import { useServices } from '../../../hooks/useServices';
 import { useInitialStates, useStores } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
@@ -35,9 +37,10 @@ const KIND_OPTIONS = Object.keys(FIELDS_BY_KIND).map((value) => ({
 export function LogFormScreen({ route }) {
   const { vehicleId, logId } = route.params;
   const stores = useStores();
-  const { clock, createId } = useServices();
+  const { createId } = useServices();
+  const createLog = useCreateLog();
   const today = useToday();
-  const { settings, vehicles: fleet } = useInitialStates();
+  const { vehicles: fleet } = useInitialStates();
   const logs = listVehicleLogs(fleet, vehicleId);
   const editedLog = findRecord(logs, logId);
   const confirmLog = useConfirmLog(logs);
@@ -48,19 +51,20 @@ export function LogFormScreen({ route }) {
   const kind = useWatch({ control: form.control, name: 'kind' });
   const Fields = FIELDS_BY_KIND[kind];
 
-  function createLog(values) {
-    const baseLog = editedLog ?? {
-      id: createId(),
-      vehicleId,
-      resolved: false,
-      author: settings.displayName,
-      createdAt: clock.getTimestamp(),
-    };
-    return { ...baseLog, ...values };
+  function buildLog({ itemId, serial, checkIntervalDays, ...logFields }) {
+    return editedLog ? { ...editedLog, ...logFields } : createLog({ vehicleId, ...logFields });
   }
 
   async function handleSave(values) {
-    await stores.update('vehicles', (state) => saveLog(state, createLog(values)));
+    if (values.kind === 'addedEquipment' && !editedLog) {
+      const { text, serial, checkIntervalDays } = values;
+      const newItem = { id: createId(), name: text, serial, checkIntervalDays };
+      await stores.updateMany((states) =>
+        putItemOnVehicle(states, { ...values, vehicleId, newItem }, createLog),
+      );
+    } else {
+      await stores.update('vehicles', (state) => saveLog(state, buildLog(values)));
+    }
     showToast(t('logForm.saved'));
   }
 
@@ -72,7 +76,7 @@ export function LogFormScreen({ route }) {
       ])}
       form={form}
       submitLabel={t(`logForm.save.${kind}`)}
-      confirmSave={(values) => confirmLog(createLog(values))}
+      confirmSave={(values) => confirmLog(buildLog(values))}
       onSave={handleSave}
     >
       {!editedLog && (
@@ -83,7 +87,7 @@ export function LogFormScreen({ route }) {
           onChange={(value) => form.setValue('kind', value)}
         />
       )}
-      <Fields form={form} fleet={fleet} logs={logs} editedLog={editedLog} />
+      <Fields form={form} fleet={fleet} vehicleId={vehicleId} logs={logs} editedLog={editedLog} />
     </FormScreen>
   );
 }

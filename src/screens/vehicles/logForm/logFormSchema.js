@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
+import { itemFieldSchemas } from '../../../components/equipment/itemFields';
 import {
   addFieldRules,
   createNumberSchema,
   createPastDateSchema,
   createTextSchema,
 } from '../../../components/form/fieldSchemas';
-import { INSPECTION_RESULTS, MAX_ODOMETER_KM } from '../../../domain/fleet';
+import { EQUIPMENT_LOG_KINDS, INSPECTION_RESULTS, MAX_ODOMETER_KM } from '../../../domain/fleet';
 import { calendarDateSchema, MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../../domain/schemas';
 import { t } from '../../../i18n';
 import { formatDate } from '../../../i18n/format';
@@ -60,14 +61,15 @@ function createFaultSchema(baseSchema, { today, isResolved }) {
 }
 
 function createEquipmentSchema(baseSchema) {
-  return baseSchema.extend({
-    kind: z.literal('addedEquipment'),
-    text: createTextSchema({
-      maxLength: MAX_NAME_LENGTH,
-      requiredMessage: t('logForm.equipmentRequired'),
-    }),
-    compartment: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
+  const schema = baseSchema.extend({
+    ...itemFieldSchemas,
+    kind: z.enum(EQUIPMENT_LOG_KINDS),
+    itemId: z.string().nullable(),
+    text: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
   });
+  return addFieldRules(schema, ({ itemId, text }) => ({
+    text: itemId === null && text === '' && t('itemForm.nameRequired'),
+  }));
 }
 
 /** The form holds the fields of every kind; the output has only those of the selected kind. */

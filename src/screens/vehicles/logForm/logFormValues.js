@@ -14,6 +14,9 @@ const EMPTY_VALUES = {
   isOutOfService: false,
   resolutionNote: '',
   compartment: '',
+  itemId: null,
+  serial: '',
+  checkIntervalDays: '',
 };
 
 export function getEditedLogValues(log) {
