@@ -2,7 +2,9 @@ import { isWeekday, listMonthDates } from './dates';
 import { listHalfYearMonthKeys } from './halfYears';
 import { roundToHundredths, sumDecimals } from './numbers';
 
-const HOURS_PER_WEEKDAY = 8;
+export function getDefaultNorm(settings) {
+  return { hoursPerWeekday: 8, ...settings.defaultNorm };
+}
 
 /** Splits `total` in proportion to `weights`. The last share absorbs the rounding error. */
 function splitTotal(total, weights) {
@@ -19,7 +21,8 @@ export function calculateNorm(settings, halfYearKey) {
     (monthKey) => listMonthDates(monthKey).filter(isWeekday).length,
   );
   const weekdayCount = sumDecimals(weekdayCounts);
-  const defaultHours = weekdayCount * HOURS_PER_WEEKDAY;
+  const { hoursPerWeekday } = getDefaultNorm(settings);
+  const defaultHours = roundToHundredths(weekdayCount * hoursPerWeekday);
   const overrideHours = settings.normOverrides?.[halfYearKey];
   const hours = overrideHours ?? defaultHours;
   return {
@@ -27,7 +30,7 @@ export function calculateNorm(settings, halfYearKey) {
     isOverridden: overrideHours !== undefined,
     defaultHours,
     weekdayCount,
-    hoursPerWeekday: HOURS_PER_WEEKDAY,
+    hoursPerWeekday,
     monthlyHours: splitTotal(hours, weekdayCounts),
   };
 }

@@ -9,6 +9,8 @@ export const THEME_NAMES = ['dark', 'light', 'system'];
 export const DEFAULT_THEME_NAME = 'dark';
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_NORM_HOURS = 2000;
+// The largest whole number that keeps a default norm within MAX_NORM_HOURS.
+export const MAX_HOURS_PER_WEEKDAY = 15;
 
 export const settingsSchema = z.object({
   displayName: z.string().min(1).max(MAX_DISPLAY_NAME_LENGTH),
@@ -21,6 +23,10 @@ export const settingsSchema = z.object({
     z.string().regex(HALF_YEAR_KEY_PATTERN),
     z.number().min(0).max(MAX_NORM_HOURS),
   ),
+  defaultNorm: z
+    .object({ hoursPerWeekday: z.number().min(0).max(MAX_HOURS_PER_WEEKDAY) })
+    .partial()
+    .optional(),
   chatRoomCode: z.string().nullable(),
   deviceId: idSchema,
 });

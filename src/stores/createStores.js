@@ -16,6 +16,7 @@ export function createStores(storage, storeDefinitions = STORE_DEFINITIONS) {
   /** Maps each store name to "loading", "loaded" or the code of its StoreError. */
   const loadStatus = createStore(() => mapValues(definitions, () => 'loading'));
   const enqueueTask = createTaskQueue();
+  let resetAllCount = 0;
 
   function getStates() {
     return mapValues(byName, (store) => store.getState());
@@ -86,12 +87,30 @@ export function createStores(storage, storeDefinitions = STORE_DEFINITIONS) {
    * state by store name and returns the changed ones, in the order in which to write them.
    */
   function updateMany(getNextStates) {
+    const expectedResetAllCount = resetAllCount;
     return enqueueTask(async () => {
+      if (resetAllCount !== expectedResetAllCount) {
+        throw new Error('The update was discarded because resetAll ran while it was queued');
+      }
       const previousStates = getStates();
       const nextStates = getNextStates(previousStates);
       await commitStates(nextStates);
       return createChange(Object.keys(nextStates), previousStates);
     });
+  }
+
+  /** Removes the key of a store, whatever its load status, and restores its initial state. */
+  async function resetStore(name) {
+    await writeValue(storage, name, null);
+    setLoadedState(name, definitions[name].initialState);
+  }
+
+  /** Resets the settings last, so that an interruption never starts a first run on old data. */
+  async function resetAllStores() {
+    for (const name of Object.keys(definitions).reverse()) {
+      await resetStore(name);
+    }
+    resetAllCount += 1;
   }
 
   return {
@@ -103,11 +122,7 @@ export function createStores(storage, storeDefinitions = STORE_DEFINITIONS) {
       updateMany((states) => ({ [name]: getNextState(states[name]) })),
     load: () => enqueueTask(() => Promise.all(storeDefinitions.map(loadStore))),
     readStoredValue: (name) => storage.getItem(getStorageKey(name)),
-    /** Removes the key of a store, whatever its load status, and restores its initial state. */
-    reset: (name) =>
-      enqueueTask(async () => {
-        await writeValue(storage, name, null);
-        setLoadedState(name, definitions[name].initialState);
-      }),
+    reset: (name) => enqueueTask(() => resetStore(name)),
+    resetAll: () => enqueueTask(resetAllStores),
   };
 }

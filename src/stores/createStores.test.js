@@ -133,3 +133,21 @@ describe('undo', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('resetAll', () => {
+  test('removes the result of an update that was queued before it', async () => {
+    const { storage, stores } = await loadStores();
+
+    await Promise.all([appendItem(stores, 'first', 'a'), stores.resetAll()]);
+
+    expect(storage.getValues()).toEqual({});
+  });
+
+  test('discards an update that was queued while it ran', async () => {
+    const { storage, stores } = await loadStores();
+
+    await Promise.allSettled([stores.resetAll(), appendItem(stores, 'first', 'a')]);
+
+    expect(storage.getValues()).toEqual({});
+  });
+});

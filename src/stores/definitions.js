@@ -1,5 +1,6 @@
 import { equipmentSchema } from '../domain/equipment';
 import { fleetSchema } from '../domain/fleet';
+import { qualificationsSchema } from '../domain/qualifications';
 import { scheduleSchema } from '../domain/schedule';
 import { settingsSchema } from '../domain/settings';
 
@@ -23,4 +24,5 @@ export const STORE_DEFINITIONS = [
     migrations: [],
   },
   { name: 'equipment', schema: equipmentSchema, initialState: [], migrations: [] },
+  { name: 'qualifications', schema: qualificationsSchema, initialState: [], migrations: [] },
 ];

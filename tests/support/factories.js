@@ -79,3 +79,16 @@ export function createFleet(logs = [], vehicles = [createVehicle()]) {
 export function createItem(overrides) {
   return { ...DEFAULT_ITEM_FIELDS, id: randomUUID(), name: 'Chainsaw', ...overrides };
 }
+
+export function createQualification(overrides) {
+  return {
+    id: randomUUID(),
+    name: 'First aid',
+    category: 'firstAid',
+    completedOn: null,
+    expiresOn: null,
+    plannedOn: null,
+    note: '',
+    ...overrides,
+  };
+}

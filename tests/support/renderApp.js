@@ -15,13 +15,19 @@ function TextDatePicker({ value, onChange }) {
 
 function createTestServices(states) {
   return {
+    appVersion: '1.2.3',
     storage: createMemoryStorage(serializeStates(states)),
     clock: createClock(),
     createId: randomUUID,
     firstWeekday: 1,
     appearance: { setThemeName: jest.fn(), setBackgroundColor: jest.fn() },
     datePicker: { hasOwnDialog: false, Picker: TextDatePicker },
-    files: { shareJson: jest.fn(), sharePdf: jest.fn(), shareText: jest.fn() },
+    files: {
+      shareJson: jest.fn(),
+      sharePdf: jest.fn(),
+      shareText: jest.fn(),
+      clearCache: jest.fn(),
+    },
   };
 }
 
