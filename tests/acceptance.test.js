@@ -82,6 +82,19 @@ test('check 5, validation: blocks a day off on a date that has leave', async () 
   expect(readStoredState(services, 'schedule').entries).toMatchObject([{ type: 'leave' }]);
 });
 
+test('check 8, qualification status: an expiry in 30 days is listed under Expiring', async () => {
+  await renderApp();
+  await openTab('My profile');
+  await pressButton('Add qualification');
+  await fillField('Name', 'First aid');
+  await pickDate('Expires on', '2025-04-12');
+
+  await pressButton('Save qualification');
+
+  expect(screen.getByRole('heading', { name: 'Expiring · 1' })).toBeOnTheScreen();
+  expect(getButton('First aid, Expires 12 Apr 2025, 30 days left')).toBeOnTheScreen();
+});
+
 test('check 9, equipment due: a 30-day interval last checked 20 days ago is due soon', async () => {
   await renderApp();
   await openTab('Equipment');

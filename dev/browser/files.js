@@ -16,4 +16,6 @@ export const browserFiles = {
   async shareText(text) {
     downloadFile('shared.txt', text, 'text/plain');
   },
+  // Downloads belong to the browser, so the preview has no cache to clear.
+  async clearCache() {},
 };

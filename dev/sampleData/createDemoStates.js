@@ -1,5 +1,6 @@
 import { createInitialSettings } from '../../src/domain/settings';
 import { createSampleEquipment, generateEquipment } from './equipment';
+import { createSampleQualifications } from './qualifications';
 import { createSampleSchedule, generateSchedule } from './schedule';
 import { createSampleFleet, generateFleet } from './vehicles';
 
@@ -11,6 +12,7 @@ function createSampleStates(settings, today) {
     schedule: createSampleSchedule(settings, today),
     vehicles,
     equipment: createSampleEquipment(vehicles, today),
+    qualifications: createSampleQualifications(today),
   };
 }
 
@@ -21,6 +23,7 @@ export function generateStates(today, yearCount) {
     schedule: generateSchedule(today, yearCount),
     vehicles,
     equipment: generateEquipment(vehicles, today, yearCount),
+    qualifications: createSampleQualifications(today),
   };
 }
 

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { joinLabel } from '../i18n/format';
 import { layout } from '../theme/layout';
-import { spacing } from '../theme/tokens';
+import { iconSize, spacing } from '../theme/tokens';
 import { Badge } from './Badge';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -21,6 +22,7 @@ export function Row({
   value,
   badge,
   maxLineCount = 2,
+  isBusy,
   onPress,
   children,
 }) {
@@ -45,7 +47,7 @@ export function Row({
           {value}
         </Text>
       )}
-      {children}
+      {isBusy ? <ActivityIndicator size={iconSize.md} /> : children}
     </>
   );
   if (!onPress) {
@@ -54,6 +56,7 @@ export function Row({
   return (
     <Touchable
       aria-label={joinLabel([title, subtitle, value, badge?.label])}
+      disabled={isBusy}
       onPress={() => onPress()}
       style={[layout.row, styles.row]}
     >

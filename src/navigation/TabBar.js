@@ -8,11 +8,13 @@ import { createStylesHook } from '../theme/createStylesHook';
 import { layout } from '../theme/layout';
 import { MIN_TOUCH_SIZE, radius, spacing, TAB_BAR_HEIGHT } from '../theme/tokens';
 import { TABS } from './routes';
+import { useTabBadgeCounts } from './useTabBadgeCounts';
 
 // The width that the six labels need side by side at a font scale of 1.
 const LABELS_WIDTH = 305;
+const MAX_BADGE_COUNT = 99;
 
-function TabButton({ tab, isSelected, onPress }) {
+function TabButton({ tab, badgeCount, isSelected, onPress }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const label = t(`tabs.${tab.name}`);
@@ -22,7 +24,7 @@ function TabButton({ tab, isSelected, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={label}
+      aria-label={badgeCount > 0 ? t('common.tabWithBadge', { label, count: badgeCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={[layout.center, styles.tab]}
@@ -37,6 +39,18 @@ function TabButton({ tab, isSelected, onPress }) {
       >
         <Icon name={isSelected ? tab.activeIcon : tab.icon} tone={tone} size="lg" />
       </View>
+      {badgeCount > 0 && (
+        <Text
+          variant="labelSmall"
+          tone="onFill"
+          isCentered
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.badge}
+        >
+          {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+        </Text>
+      )}
       <Text
         variant={isSelected ? 'labelSmall' : 'bodyTiny'}
         tone={tone}
@@ -50,6 +64,7 @@ function TabButton({ tab, isSelected, onPress }) {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const badgeCounts = useTabBadgeCounts();
 
   function handlePress(index) {
     const { key, name } = state.routes[index];
@@ -66,6 +81,7 @@ export function TabBar({ state, navigation, insets }) {
         <TabButton
           key={tab.name}
           tab={tab}
+          badgeCount={badgeCounts[tab.name]}
           isSelected={index === state.index}
           onPress={() => handlePress(index)}
         />
@@ -74,7 +90,7 @@ export function TabBar({ state, navigation, insets }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, tones }) => ({
+const useStyles = createStylesHook(({ colors, tones, navigation }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
@@ -83,5 +99,16 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   },
   tab: { flexGrow: 1, gap: spacing.xxs, height: TAB_BAR_HEIGHT },
   indicator: { height: 30, borderRadius: radius.pill, overflow: 'hidden' },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: '58%',
+    minWidth: 16,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: navigation.colors.notification,
+  },
   selectedIndicator: { backgroundColor: tones.primary.container },
 }));

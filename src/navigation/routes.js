@@ -2,6 +2,11 @@ import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EquipmentListScreen } from '../screens/equipment/EquipmentListScreen';
 import { ItemFormScreen } from '../screens/equipment/ItemFormScreen';
 import { HoursSummaryScreen } from '../screens/hours/HoursSummaryScreen';
+import { ProfileFormScreen } from '../screens/profile/ProfileFormScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { QualificationFormScreen } from '../screens/profile/QualificationFormScreen';
+import { DefaultNormScreen } from '../screens/settings/DefaultNormScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VehicleDetailScreen } from '../screens/vehicles/detail/VehicleDetailScreen';
 import { VehicleListScreen } from '../screens/vehicles/list/VehicleListScreen';
 import { LogFormScreen } from '../screens/vehicles/logForm/LogFormScreen';
@@ -16,6 +21,12 @@ export const TABS = [
     icon: 'calendar-month-outline',
     activeIcon: 'calendar-month',
     screens: { Calendar: CalendarScreen, HoursSummary: HoursSummaryScreen },
+  },
+  {
+    name: 'profile',
+    icon: 'account-outline',
+    activeIcon: 'account',
+    screens: { Profile: ProfileScreen, Settings: SettingsScreen },
   },
   {
     name: 'vehicles',
@@ -36,4 +47,7 @@ export const FULL_SCREENS = {
   VehicleForm: VehicleFormScreen,
   LogForm: LogFormScreen,
   ItemForm: ItemFormScreen,
+  ProfileForm: ProfileFormScreen,
+  QualificationForm: QualificationFormScreen,
+  DefaultNorm: DefaultNormScreen,
 };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { appearance } from './appearance';
@@ -10,6 +11,7 @@ import { getFirstWeekday } from './locale';
 /** Returns the implementations of everything that the app uses outside its own process. */
 export function createServices() {
   return {
+    appVersion: Constants.expoConfig.version,
     storage: AsyncStorage,
     clock: createClock(),
     createId: randomUUID,

@@ -3,11 +3,15 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+// expo-print and expo-document-picker write to the last two.
+const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
+
 // A4 with 15 mm margins, in points. Android takes its margins from the document's @page rule.
 const A4_PAGE = { width: 595, height: 842, margins: { top: 42, right: 42, bottom: 42, left: 42 } };
 
 function createExportFile(fileName) {
-  const exportDirectory = new Directory(Paths.cache, 'exports');
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   exportDirectory.create({ idempotent: true });
   return new File(exportDirectory, fileName);
 }
@@ -30,5 +34,11 @@ export const files = {
 
   async shareText(message) {
     await Share.share({ message });
+  },
+
+  /** Deletes every file that the app has written to the cache directory. */
+  async clearCache() {
+    const directories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+    directories.filter(({ exists }) => exists).forEach((directory) => directory.delete());
   },
 };

@@ -34,5 +34,5 @@ export function FormLayout({ errorMessage, footer, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -11,9 +11,17 @@ function createDialogs(setRequest) {
    * Resolves to the `value` of the selected element of `choices` (`{ value, label, tone }`), or to
    * null if the dialog is cancelled.
    */
-  function requestChoice({ title, message, choices, cancelLabel = t('common.cancel') }) {
+  function requestChoice({
+    title,
+    message,
+    choices,
+    cancelLabel = t('common.cancel'),
+    isCancelLast,
+  }) {
     Keyboard.dismiss();
-    return new Promise((resolve) => setRequest({ title, message, choices, cancelLabel, resolve }));
+    const cancelChoice = { value: null, label: cancelLabel };
+    const allChoices = isCancelLast ? [...choices, cancelChoice] : [cancelChoice, ...choices];
+    return new Promise((resolve) => setRequest({ title, message, choices: allChoices, resolve }));
   }
 
   async function requestConfirmation({ confirmLabel, isDestructive, ...texts }) {
@@ -51,9 +59,11 @@ export function ChoiceDialogProvider({ children }) {
           title={request.title}
           message={request.message}
           onDismiss={() => handleChoice(null)}
-          actions={[{ value: null, label: request.cancelLabel }, ...request.choices].map(
-            ({ value, label, tone }) => ({ label, tone, onPress: () => handleChoice(value) }),
-          )}
+          actions={request.choices.map(({ value, label, tone }) => ({
+            label,
+            tone,
+            onPress: () => handleChoice(value),
+          }))}
         />
       )}
     </DialogsContext>

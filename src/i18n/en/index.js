@@ -3,7 +3,9 @@ import common from './common.json';
 import equipment from './equipment.json';
 import hours from './hours.json';
 import onboarding from './onboarding.json';
+import profile from './profile.json';
 import recovery from './recovery.json';
+import settings from './settings.json';
 import vehicles from './vehicles.json';
 
 export const englishCatalogue = {
@@ -14,4 +16,6 @@ export const englishCatalogue = {
   ...hours,
   ...vehicles,
   ...equipment,
+  ...profile,
+  ...settings,
 };
