@@ -1,6 +1,7 @@
 import { groupByKey } from './collections';
 import { addCalendarDays } from './dates';
 import { isExclusiveType } from './entryTypes';
+import { getHolidayName } from './holidays';
 import { getShiftForDate, isOwnShiftDay } from './rotation';
 
 /** Combines the rotation with the `entries` and `note` of one date. */
@@ -11,6 +12,7 @@ export function createDay({ settings, date, entries = [], note = null }) {
   return {
     date,
     shift: getShiftForDate(settings, date),
+    holidayName: getHolidayName(settings, date),
     isOwnShift,
     hasImpliedDuty,
     isOnDuty: hasImpliedDuty || exclusiveEntry?.type === 'duty24',

@@ -1,10 +1,12 @@
 // A draft is the entry form's output:
-// { type, startDate, endDate, hours, label, replacesConflicts, marksShiftsOff }.
+// { type, startDate, endDate, shiftInterval, hours, label, replacesConflicts, marksShiftsOff }.
+// A `shiftInterval` of n selects every nth own-shift day of the range, and 0 selects every day.
 import { listDates, isWeekday } from './dates';
 import { createDayLookup } from './days';
 import { isExclusiveType } from './entryTypes';
 import { getCountedHours } from './hours';
 import { sumDecimals } from './numbers';
+import { isOwnShiftDay } from './rotation';
 import { removeEntries } from './schedule';
 
 export const MAX_RANGE_DAY_COUNT = 366;
@@ -13,11 +15,21 @@ export function isRangeDraft({ startDate, endDate }) {
   return endDate !== null && endDate !== startDate;
 }
 
-function listDraftDates(draft) {
+function selectRepeatedDates(settings, { startDate, endDate, shiftInterval }) {
+  const dates = listDates(startDate, endDate);
+  if (!shiftInterval) {
+    return dates;
+  }
+  return dates
+    .filter((date) => isOwnShiftDay(settings, date))
+    .filter((date, index) => index % shiftInterval === 0);
+}
+
+function listDraftDates(settings, draft) {
   if (!isRangeDraft(draft)) {
     return [draft.startDate];
   }
-  const dates = listDates(draft.startDate, draft.endDate);
+  const dates = selectRepeatedDates(settings, draft);
   return draft.type === 'dayDuty' ? dates.filter(isWeekday) : dates;
 }
 
@@ -36,7 +48,7 @@ export function planEntries({ settings, entries, draft, editedEntry }) {
     settings,
     entries: entries.filter(({ id }) => id !== editedEntry?.id),
   });
-  const candidateDays = listDraftDates(draft).map(getDay);
+  const candidateDays = listDraftDates(settings, draft).map(getDay);
   const hasConflict = (day) => isExclusiveType(draft.type) && day.exclusiveEntry !== null;
   const replacesConflicts = isRangeDraft(draft) && draft.replacesConflicts;
   const days = candidateDays.filter((day) => replacesConflicts || !hasConflict(day));

@@ -46,6 +46,29 @@ test('adds a single day duty on a Saturday', () => {
   expect(saveDraft({ type: 'dayDuty', startDate: '2025-03-15' })).toHaveLength(1);
 });
 
+test('adds every 3rd shift from 3 January to 30 June 2025 as 20 entries ending on 23 June', () => {
+  const entries = saveDraft({
+    type: 'dayOff',
+    startDate: '2025-01-03',
+    endDate: '2025-06-30',
+    shiftInterval: 3,
+  });
+
+  expect(entries).toHaveLength(20);
+  expect(entries.at(-1).date).toBe('2025-06-23');
+});
+
+test('starts a repetition at the first own shift in the range', () => {
+  const entries = saveDraft({
+    type: 'dayOff',
+    startDate: '2025-03-02',
+    endDate: '2025-03-10',
+    shiftInterval: 2,
+  });
+
+  expect(listDatesOfType(entries, 'dayOff')).toEqual(['2025-03-04', '2025-03-10']);
+});
+
 test('skips the conflicting dates of a range', () => {
   const schedule = createSchedule([{ type: 'duty24', date: '2025-03-24' }]);
 

@@ -77,7 +77,7 @@ export function calculateHoursSummary({ settings, entries, halfYearKey, today })
   const daysByMonth = monthKeys.map((monthKey) => listMonthDates(monthKey).map(getDay));
   const days = daysByMonth.flat();
   const totals = calculateTotals(days);
-  const norm = calculateNorm(settings, halfYearKey);
+  const norm = calculateNorm({ settings, halfYearKey, daysByMonth });
   return {
     ...totals,
     workedHoursToDate: calculateTotals(days.filter(({ date }) => date <= today)).workedHours,

@@ -6,6 +6,7 @@ import {
   settingsArbitrary,
 } from '../../tests/support/arbitraries';
 import { createEntry, createSettings, TODAY } from '../../tests/support/factories';
+import { listDates } from './dates';
 import { calculateHoursSummary, splitSurplus } from './hours';
 import { sumDecimals } from './numbers';
 
@@ -13,11 +14,11 @@ const OWN_SHIFT_DATE = '2025-03-04';
 const OTHER_SHIFT_DATE = '2025-03-05';
 const ROTATION_HOURS = 60 * 24;
 
-function calculateSummary(entries, settings) {
+function calculateSummary(entries, settings, halfYearKey = '2025-H1') {
   return calculateHoursSummary({
     settings: createSettings(settings),
     entries: entries.map(createEntry),
-    halfYearKey: '2025-H1',
+    halfYearKey,
     today: TODAY,
   });
 }
@@ -98,6 +99,67 @@ describe('norm', () => {
 
   test('ignores the override of another half-year', () => {
     expect(calculateSummary([], { normOverrides: { '2025-H2': 900 } }).normHours).toBe(1032);
+  });
+});
+
+describe('transfer from II to III on 2 April 2025', () => {
+  const settings = { ownShift: 'III', previousShifts: [{ shift: 'II', endDate: '2025-04-01' }] };
+
+  test('counts 30 shifts before it and 30 after it', () => {
+    const { lines, shiftCount } = calculateSummary([], settings);
+
+    expect(lines.duty24.filter(({ date }) => date < '2025-04-02')).toHaveLength(30);
+    expect(lines.duty24[30].date).toBe('2025-04-04');
+    expect(shiftCount).toBe(60);
+  });
+
+  test('leaves 2024 unchanged', () => {
+    expect(calculateSummary([], settings, '2024-H2')).toEqual(calculateSummary([], {}, '2024-H2'));
+  });
+});
+
+describe('norm deductions', () => {
+  const holidaySettings = { defaultNorm: { holidayCountry: 'PL' } };
+  const sickSettings = { defaultNorm: { deductsSickShifts: true } };
+  const createSickLeave = (startDate, endDate) =>
+    listDates(startDate, endDate).map((date) => ({ type: 'sickLeave', date }));
+
+  test.each([
+    ['2025-H1', 992],
+    ['2026-H2', 1032],
+  ])('holidays give %s a norm of %d', (halfYearKey, expectedHours) => {
+    expect(calculateSummary([], holidaySettings, halfYearKey).normHours).toBe(expectedHours);
+  });
+
+  test('deducts each holiday from its own month', () => {
+    const { months } = calculateSummary([], holidaySettings);
+
+    expect(months.map(({ normHours }) => normHours)).toEqual([168, 160, 168, 168, 168, 160]);
+  });
+
+  test('deducts 24 hours only for sick days on the own shift', () => {
+    const summary = calculateSummary(createSickLeave('2025-03-03', '2025-03-05'), sickSettings);
+
+    expect(summary).toMatchObject({ normHours: 1008, workedHours: 1416 });
+  });
+
+  test('does not lower the norm below 0', () => {
+    expect(
+      calculateSummary(createSickLeave('2025-01-01', '2025-06-30'), sickSettings).normHours,
+    ).toBe(0);
+  });
+
+  test('spreads a deduction that exceeds its month over the other months', () => {
+    const { months } = calculateSummary(createSickLeave('2025-03-01', '2025-03-31'), sickSettings);
+
+    expect(months[2].normHours).toBe(0);
+    expect(sumDecimals(months.map(({ normHours }) => normHours))).toBe(1032 - 11 * 24);
+  });
+
+  test('deducts nothing from an override', () => {
+    const settings = { ...sickSettings, normOverrides: { '2025-H1': 1000 } };
+
+    expect(calculateSummary([{ type: 'sickLeave' }], settings).normHours).toBe(1000);
   });
 });
 

@@ -13,6 +13,16 @@ export function sumDecimals(values) {
   return roundToHundredths(values.reduce((sum, value) => sum + value, 0));
 }
 
+/** Splits `total` in proportion to `weights`, into hundredths that sum exactly to `total`. */
+export function splitTotal(total, weights) {
+  const weightSum = sumDecimals(weights) || 1;
+  const getRunningTotal = (length) =>
+    roundToHundredths((total * sumDecimals(weights.slice(0, length))) / weightSum);
+  return weights.map((weight, index) =>
+    roundToHundredths(getRunningTotal(index + 1) - getRunningTotal(index)),
+  );
+}
+
 /**
  * Parses a non-negative number with a decimal comma or point, or returns null. The limit of two
  * decimals rejects a grouped number such as "1,032" instead of parsing it as 1.032.

@@ -11,6 +11,19 @@ export function getShiftForDate({ rotationRefDate, rotationRefShift }, date) {
   return SHIFTS[getNonNegativeModulo(referenceIndex + dayOffset, SHIFTS.length)];
 }
 
+/** Returns the shift that the user serves on at `date`, taking transfers into account. */
+export function getOwnShift({ ownShift, previousShifts = [] }, date) {
+  return previousShifts.find(({ endDate }) => date <= endDate)?.shift ?? ownShift;
+}
+
 export function isOwnShiftDay(settings, date) {
-  return getShiftForDate(settings, date) === settings.ownShift;
+  return getShiftForDate(settings, date) === getOwnShift(settings, date);
+}
+
+/** Returns true if both settings assign the same shift to every date. */
+export function isSameRotation(firstSettings, secondSettings) {
+  return (
+    getShiftForDate(firstSettings, secondSettings.rotationRefDate) ===
+    secondSettings.rotationRefShift
+  );
 }

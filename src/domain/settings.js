@@ -16,6 +16,9 @@ export const settingsSchema = z.object({
   displayName: z.string().min(1).max(MAX_DISPLAY_NAME_LENGTH),
   role: z.enum(ROLES),
   ownShift: z.enum(SHIFTS),
+  previousShifts: z
+    .array(z.object({ shift: z.enum(SHIFTS), endDate: calendarDateSchema }))
+    .optional(),
   rotationRefDate: calendarDateSchema,
   rotationRefShift: z.enum(SHIFTS),
   theme: z.enum(THEME_NAMES),
@@ -24,7 +27,11 @@ export const settingsSchema = z.object({
     z.number().min(0).max(MAX_NORM_HOURS),
   ),
   defaultNorm: z
-    .object({ hoursPerWeekday: z.number().min(0).max(MAX_HOURS_PER_WEEKDAY) })
+    .object({
+      hoursPerWeekday: z.number().min(0).max(MAX_HOURS_PER_WEEKDAY),
+      holidayCountry: z.literal('PL').nullable(),
+      deductsSickShifts: z.boolean(),
+    })
     .partial()
     .optional(),
   chatRoomCode: z.string().nullable(),

@@ -17,6 +17,7 @@ export function describeDay(day) {
     formatDate(day.date, 'full'),
     t('calendar.spoken.shift', { shift: day.shift }),
     day.isOwnShift && t('calendar.ownShift'),
+    day.holidayName && t(`holidays.${day.holidayName}`),
     ...day.entries.map(describeEntry),
     day.note && t('calendar.spoken.note'),
   ]);

@@ -10,8 +10,8 @@ import { ScreenFooter } from '../ScreenFooter';
 // The height of the footer plus one line of error text under the focused field.
 const KEYBOARD_CLEARANCE = 112;
 
-/** Scrolls the fields of a full-screen form, and keeps `footer` above the keyboard. */
-export function FormLayout({ errorMessage, footer, children }) {
+/** Scrolls the fields of a full-screen form, and keeps `summary` and `footer` above the keyboard. */
+export function FormLayout({ errorMessage, summary, footer, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <>
@@ -25,7 +25,7 @@ export function FormLayout({ errorMessage, footer, children }) {
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
         <ScreenFooter>
-          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {errorMessage ? <Notice tone="error" message={errorMessage} /> : summary}
           {footer}
         </ScreenFooter>
       </KeyboardStickyView>

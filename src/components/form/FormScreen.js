@@ -15,6 +15,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 export function FormScreen({
   title,
   form,
+  summary,
   submitLabel,
   deleteLabel,
   confirmSave,
@@ -40,6 +41,7 @@ export function FormScreen({
       </Header>
       <FormLayout
         errorMessage={errorMessage}
+        summary={summary}
         footer={
           <Button
             label={errorMessage ? t('common.retry') : submitLabel}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 0,
+    paddingHorizontal: 1,
     paddingVertical: spacing.md,
     borderRadius: radius.field,
   },

@@ -6,8 +6,8 @@ import { DateField } from '../form/DateField';
 import { RotationPreview } from './RotationPreview';
 import { ShiftField } from './ShiftField';
 
-/** The fields of `rotationSchema`, with a live preview for `ownShift`. */
-export function RotationFields({ control, ownShift }) {
+/** The fields of `rotationSchema`, with a live preview for the own shift and transfers in `profile`. */
+export function RotationFields({ control, profile }) {
   const { rotationRefDate, rotationRefShift } = useWatch({ control });
   return (
     <>
@@ -22,7 +22,7 @@ export function RotationFields({ control, ownShift }) {
         name="rotationRefShift"
         label={t('profileFields.referenceShift')}
       />
-      <RotationPreview settings={{ ownShift, rotationRefDate, rotationRefShift }} />
+      <RotationPreview settings={{ ...profile, rotationRefDate, rotationRefShift }} />
     </>
   );
 }

@@ -11,14 +11,17 @@ import { t } from '../../i18n';
 import { describeDay } from '../../i18n/describeDay';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { GRID_MAX_FONT_SCALE, radius, spacing } from '../../theme/tokens';
-import { NOTE_ICON } from './dayBadges';
+import { HOLIDAY_ICON, NOTE_ICON } from './dayBadges';
 
 const MARK_SIZE = 20;
 const ADJACENT_MONTH_COLORS = { textTone: 'muted', shiftTone: 'muted' };
 
-function listMarks({ entries, note }) {
-  const marks = entries.map(({ type }) => ({ name: ENTRY_TYPE_ICONS[type], tone: type }));
-  return note ? [...marks, { name: NOTE_ICON, tone: 'default' }] : marks;
+function listMarks({ entries, holidayName, note }) {
+  return [
+    ...entries.map(({ type }) => ({ name: ENTRY_TYPE_ICONS[type], tone: type })),
+    holidayName && { name: HOLIDAY_ICON, tone: 'error' },
+    note && { name: NOTE_ICON, tone: 'default' },
+  ].filter(Boolean);
 }
 
 export function DayCell({ day, isToday, isInMonth, onSelect }) {

@@ -15,7 +15,7 @@ import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { formatDate, formatHours, joinCaption } from '../../i18n/format';
 import { layout } from '../../theme/layout';
-import { NOTE_ICON } from './dayBadges';
+import { HOLIDAY_ICON, NOTE_ICON } from './dayBadges';
 import { EntrySheet } from './entry/EntrySheet';
 import { NoteSheet } from './NoteSheet';
 import { ShiftTile } from './ShiftTile';
@@ -66,6 +66,14 @@ export function DaySheet({ day, onClose }) {
         onClose={onClose}
       >
         <View style={layout.compactColumn}>
+          {day.holidayName && (
+            <DayItem
+              icon={HOLIDAY_ICON}
+              tone="error"
+              title={t(`holidays.${day.holidayName}`)}
+              subtitle={t('calendar.holiday')}
+            />
+          )}
           {day.hasImpliedDuty && (
             <DayItem
               icon={ENTRY_TYPE_ICONS.duty24}

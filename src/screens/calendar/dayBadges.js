@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { formatHours } from '../../i18n/format';
 
 export const NOTE_ICON = 'note-text';
+export const HOLIDAY_ICON = 'flag-variant';
 
 export function createTypeBadge(type, label) {
   return { icon: ENTRY_TYPE_ICONS[type], tone: type, label };
@@ -16,8 +17,11 @@ function getEntryBadgeLabel({ type, hours, label }) {
     : `${typeName} ${formatHours(hours)}`;
 }
 
-/** Returns Badge props for each entry of `day` and for its note. */
-export function listDayBadges({ entries, note }) {
-  const badges = entries.map((entry) => createTypeBadge(entry.type, getEntryBadgeLabel(entry)));
-  return note ? [...badges, { icon: NOTE_ICON, label: note }] : badges;
+/** Returns Badge props for each entry of `day`, its public holiday and its note. */
+export function listDayBadges({ entries, holidayName, note }) {
+  return [
+    ...entries.map((entry) => createTypeBadge(entry.type, getEntryBadgeLabel(entry))),
+    holidayName && { icon: HOLIDAY_ICON, tone: 'error', label: t(`holidays.${holidayName}`) },
+    note && { icon: NOTE_ICON, label: note },
+  ].filter(Boolean);
 }

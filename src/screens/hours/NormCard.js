@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { NormBreakdown } from '../../components/NormBreakdown';
 import { showUndoToast } from '../../components/overlay/toasts';
-import { Text } from '../../components/Text';
+import { Row } from '../../components/Row';
+import { RowCard } from '../../components/RowCard';
 import { useAction } from '../../components/useAction';
 import { removeNormOverride } from '../../domain/norm';
 import { useStores } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import { formatHours } from '../../i18n/format';
-import { layout } from '../../theme/layout';
 import { NormSheet } from './NormSheet';
 
 export function NormCard({ halfYearKey, norm }) {
@@ -23,42 +22,40 @@ export function NormCard({ halfYearKey, norm }) {
     showUndoToast(t('norm.wasReset'), change);
   });
 
+  const header = (
+    <Row
+      title={t('norm.title', { hours: formatHours(norm.hours) })}
+      subtitle={norm.isOverridden ? t('norm.overridden') : t('norm.default')}
+    >
+      <Button
+        mode="contained-tonal"
+        isCompact
+        label={t('common.edit')}
+        accessibilityLabel={t('norm.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+    </Row>
+  );
+
   return (
-    <Card style={layout.column}>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Text role="heading" variant="titleMedium">
-            {t('norm.title', { hours: formatHours(norm.hours) })}
-          </Text>
-          <Text tone="muted">
-            {norm.isOverridden
-              ? t('norm.overridden')
-              : t('norm.formula', {
-                  weekdayCount: norm.weekdayCount,
-                  hours: formatHours(norm.hoursPerWeekday),
-                })}
-          </Text>
-        </View>
-        <Button
-          mode="contained-tonal"
-          isCompact
-          label={t('common.edit')}
-          accessibilityLabel={t('norm.edit')}
-          onPress={() => setIsEditing(true)}
-        />
-      </View>
-      {norm.isOverridden && (
-        <Button
-          mode="outlined"
-          icon="restore"
-          label={t('norm.reset', { hours: formatHours(norm.defaultHours) })}
-          isBusy={isResetting}
-          onPress={handleReset}
-        />
+    <>
+      {norm.isOverridden ? (
+        <>
+          <RowCard>{header}</RowCard>
+          <Button
+            mode="outlined"
+            icon="restore"
+            label={t('norm.reset', { hours: formatHours(norm.defaultHours) })}
+            isBusy={isResetting}
+            onPress={handleReset}
+          />
+        </>
+      ) : (
+        <NormBreakdown norm={norm} header={header} />
       )}
       {isEditing && (
         <NormSheet halfYearKey={halfYearKey} norm={norm} onClose={() => setIsEditing(false)} />
       )}
-    </Card>
+    </>
   );
 }

@@ -83,7 +83,7 @@ export function OnboardingScreen() {
           title={t('onboarding.rotationTitle')}
           message={t('onboarding.rotationMessage')}
         />
-        <RotationFields control={rotationForm.control} ownShift={identity.ownShift} />
+        <RotationFields control={rotationForm.control} profile={identity} />
       </FormLayout>
     </Screen>
   );

@@ -16,6 +16,7 @@ import { CompletionSheet } from './CompletionSheet';
 import { PlanSheet } from './PlanSheet';
 import { ProfileCard } from './ProfileCard';
 import { QualificationRow } from './QualificationRow';
+import { TransferList } from './TransferList';
 
 export function ProfileScreen({ navigation }) {
   const qualifications = useStoreState('qualifications');
@@ -45,7 +46,12 @@ export function ProfileScreen({ navigation }) {
             onPlan={setQualificationToPlan}
           />
         )}
-        header={<ProfileCard onEdit={() => navigation.navigate('ProfileForm')} />}
+        header={
+          <>
+            <ProfileCard onEdit={() => navigation.navigate('ProfileForm')} />
+            <TransferList />
+          </>
+        }
         emptyState={
           <EmptyState
             icon="certificate"

@@ -3,11 +3,12 @@ import { z } from 'zod';
 
 import { createNumberSchema, formatNumberInput } from '../../components/form/fieldSchemas';
 import { FormScreen } from '../../components/form/FormScreen';
+import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { NormBreakdown } from '../../components/NormBreakdown';
 import { Notice } from '../../components/Notice';
 import { showUndoToast } from '../../components/overlay/toasts';
-import { RowCard } from '../../components/RowCard';
 import { ValueRow } from '../../components/ValueRow';
 import { getHalfYearKey } from '../../domain/halfYears';
 import { calculateHoursSummary } from '../../domain/hours';
@@ -18,9 +19,16 @@ import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { formatHalfYear, formatHours } from '../../i18n/format';
 
-const defaultNormFormSchema = z.object({
-  hoursPerWeekday: createNumberSchema({ min: 0, max: MAX_HOURS_PER_WEEKDAY }),
-});
+const defaultNormFormSchema = z
+  .object({
+    hoursPerWeekday: createNumberSchema({ min: 0, max: MAX_HOURS_PER_WEEKDAY }),
+    deductsHolidays: z.boolean(),
+    deductsSickShifts: z.boolean(),
+  })
+  .transform(({ deductsHolidays, ...values }) => ({
+    ...values,
+    holidayCountry: deductsHolidays ? 'PL' : null,
+  }));
 
 /** Shows the default norm that the form's current values give, while they are valid. */
 function NormPreview({ control, halfYearKey }) {
@@ -39,12 +47,15 @@ function NormPreview({ control, halfYearKey }) {
   const halfYear = formatHalfYear(halfYearKey);
   return (
     <>
-      <RowCard>
-        <ValueRow
-          label={t('defaultNorm.result', { halfYear })}
-          value={formatHours(norm.defaultHours)}
-        />
-      </RowCard>
+      <NormBreakdown
+        norm={norm}
+        footer={
+          <ValueRow
+            label={t('defaultNorm.result', { halfYear })}
+            value={formatHours(norm.defaultHours)}
+          />
+        }
+      />
       <Notice
         message={
           norm.isOverridden
@@ -56,12 +67,15 @@ function NormPreview({ control, halfYearKey }) {
   );
 }
 
-export function DefaultNormScreen() {
+/** Previews the half-year `route.params.halfYearKey`, or else the current one. */
+export function DefaultNormScreen({ route }) {
   const stores = useStores();
   const today = useToday();
   const savedNorm = getDefaultNorm(useInitialStates().settings);
   const form = useSchemaForm(defaultNormFormSchema, {
     hoursPerWeekday: formatNumberInput(savedNorm.hoursPerWeekday),
+    deductsHolidays: savedNorm.holidayCountry !== null,
+    deductsSickShifts: savedNorm.deductsSickShifts,
   });
   const { control } = form;
 
@@ -84,7 +98,22 @@ export function DefaultNormScreen() {
         hint={t('defaultNorm.hoursHint')}
         inputMode="decimal"
       />
-      <NormPreview control={control} halfYearKey={getHalfYearKey(today)} />
+      <SwitchField
+        control={control}
+        name="deductsHolidays"
+        label={t('defaultNorm.holidays')}
+        hint={t('defaultNorm.holidaysHint')}
+      />
+      <SwitchField
+        control={control}
+        name="deductsSickShifts"
+        label={t('defaultNorm.sickShifts')}
+        hint={t('defaultNorm.sickShiftsHint')}
+      />
+      <NormPreview
+        control={control}
+        halfYearKey={route.params?.halfYearKey ?? getHalfYearKey(today)}
+      />
     </FormScreen>
   );
 }

@@ -3,8 +3,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { ENTRY_TYPE_ICONS } from '../../../components/entryTypeIcons';
 import { DateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FieldRow';
+import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { TileGrid } from '../../../components/form/TileGrid';
+import { isRangeDraft } from '../../../domain/entryPlan';
 import { ENTRY_TYPES, getHoursConstraints } from '../../../domain/entryTypes';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
@@ -18,11 +20,16 @@ const TYPE_OPTIONS = ENTRY_TYPES.map((type) => ({
   tone: type,
 }));
 
+const REPEAT_OPTIONS = ['0', '1', '2', '3', '4'].map((value) => ({
+  value,
+  label: t(`entry.shiftIntervals.${value}`),
+}));
+
 export function EntryFields({ form, allowsRange }) {
   const { control } = form;
   const today = useToday();
   const { field: typeField } = useController({ control, name: 'type' });
-  const startDate = useWatch({ control, name: 'startDate' });
+  const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const hoursConstraints = getHoursConstraints(typeField.value);
   const formatValue = (date) => formatCompactDate(date, today);
 
@@ -61,6 +68,14 @@ export function EntryFields({ form, allowsRange }) {
           />
         )}
       </FieldRow>
+      {isRangeDraft({ startDate, endDate }) && (
+        <SelectField
+          control={control}
+          name="shiftInterval"
+          label={t('entry.repeat')}
+          options={REPEAT_OPTIONS}
+        />
+      )}
       {hoursConstraints && (
         <TextField
           control={control}

@@ -25,6 +25,7 @@ export function getEntryFormValues(day, editedEntry) {
     type,
     startDate: day.date,
     endDate: null,
+    shiftInterval: '0',
     hours: formatHoursInput(type, editedEntry?.hours),
     label: editedEntry?.label ?? '',
     replacesConflicts: false,
@@ -55,7 +56,7 @@ export function getEmptyPlanError(draft, { days, conflictingEntries }) {
     return null;
   }
   if (conflictingEntries.length === 0) {
-    return t('entry.noWeekdays');
+    return draft.type === 'dayDuty' ? t('entry.noWeekdays') : t('entry.noShifts');
   }
   return isRangeDraft(draft)
     ? t('entry.allDatesConflict')
@@ -69,6 +70,7 @@ export function createDraft(values) {
     ...values,
     hours: getHoursConstraints(type) ? (parseDecimal(hours) ?? 0) : getDefaultHours(type),
     label: label || null,
+    shiftInterval: Number(values.shiftInterval),
   };
 }
 
@@ -76,6 +78,7 @@ const entryFieldsSchema = z.object({
   type: z.enum(ENTRY_TYPES),
   startDate: calendarDateSchema,
   endDate: calendarDateSchema.nullable(),
+  shiftInterval: z.string(),
   hours: z.string(),
   label: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
   replacesConflicts: z.boolean(),
