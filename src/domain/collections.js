@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 /** Returns a Map from each key to its items, in input order. Hermes has no `Map.groupBy`. */
 export function groupByKey(items, getKey) {
   const groups = new Map();
@@ -38,4 +40,19 @@ export function findRecord(records, id) {
 
 export function removeRecord(records, id) {
   return records.filter((record) => record.id !== id);
+}
+
+/** Replaces the records whose id is in `importedRecords`, appends the others, and counts both. */
+export function mergeRecords(records, importedRecords) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const addedCount = importedRecords.filter(({ id }) => !recordsById.has(id)).length;
+  const changedRecords = importedRecords.filter(
+    (record) => !dequal(record, recordsById.get(record.id)),
+  );
+  changedRecords.forEach((record) => recordsById.set(record.id, record));
+  return {
+    records: [...recordsById.values()],
+    addedCount,
+    updatedCount: changedRecords.length - addedCount,
+  };
 }

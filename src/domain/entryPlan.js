@@ -72,16 +72,16 @@ function insertEntries(schedule, addedEntries) {
   return { ...schedule, entries: [...remainingEntries, ...addedEntries] };
 }
 
-function applyDraftToEntry(entry, { type, startDate, hours, label }, timestamp) {
+function applyDraftToEntry({ seriesId, ...entry }, { type, startDate, hours, label }, timestamp) {
   // An entry whose type changes leaves its series, so deleting the series does not delete it.
-  const seriesId = type === entry.type ? entry.seriesId : undefined;
-  return { ...entry, date: startDate, type, hours, label, seriesId, updatedAt: timestamp };
+  const series = seriesId && type === entry.type ? { seriesId } : {};
+  return { ...entry, ...series, date: startDate, type, hours, label, updatedAt: timestamp };
 }
 
 /** Returns `schedule` with the entries of `draft` added, or with `editedEntry` updated from it. */
 export function saveEntryDraft(schedule, { settings, draft, editedEntry, createId, timestamp }) {
   const plan = planEntries({ settings, entries: schedule.entries, draft, editedEntry });
-  const seriesId = plan.days.length > 1 ? createId() : undefined;
+  const series = plan.days.length > 1 ? { seriesId: createId() } : {};
   const createEntries = (days, { type, hours, label }) =>
     days.map(({ date }) => ({
       id: createId(),
@@ -89,7 +89,7 @@ export function saveEntryDraft(schedule, { settings, draft, editedEntry, createI
       type,
       hours,
       label,
-      seriesId,
+      ...series,
       createdAt: timestamp,
       updatedAt: timestamp,
     }));

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
@@ -5,6 +6,16 @@ export const MAX_LONG_TEXT_LENGTH = 2000;
 
 export const idSchema = z.string().min(1).max(64);
 export const calendarDateSchema = z.iso.date();
-export const timestampSchema = z.iso.datetime();
 export const nameSchema = z.string().max(MAX_NAME_LENGTH);
 export const longTextSchema = z.string().max(MAX_LONG_TEXT_LENGTH);
+
+/** A UTC timestamp. Any other ISO 8601 spelling, such as one with an offset, is converted to one. */
+export const timestampSchema = z.union([
+  z.iso.datetime(),
+  z
+    .string()
+    .trim()
+    .regex(/^\d{4}-\d{2}-\d{2}/)
+    .transform((text) => parseISO(text).toJSON()?.replace('.000', ''))
+    .pipe(z.iso.datetime()),
+]);

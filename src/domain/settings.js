@@ -34,6 +34,7 @@ export const settingsSchema = z.object({
     })
     .partial()
     .optional(),
+  lastBackupOn: calendarDateSchema.optional(),
   chatRoomCode: z.string().nullable(),
   deviceId: idSchema,
 });

@@ -2,7 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { mapValues } from '../domain/collections';
 import { STORE_DEFINITIONS } from './definitions';
-import { getStorageKey, readState, serializeState, writeValue } from './persistence';
+import {
+  exceedsSizeLimit,
+  getStorageKey,
+  readState,
+  serializeState,
+  writeValue,
+} from './persistence';
 import { createTaskQueue } from './taskQueue';
 
 /**
@@ -121,6 +127,7 @@ export function createStores(storage, storeDefinitions = STORE_DEFINITIONS) {
     update: (name, getNextState) =>
       updateMany((states) => ({ [name]: getNextState(states[name]) })),
     load: () => enqueueTask(() => Promise.all(storeDefinitions.map(loadStore))),
+    exceedsLimit: (name, state) => exceedsSizeLimit(definitions[name], state),
     readStoredValue: (name) => storage.getItem(getStorageKey(name)),
     reset: (name) => enqueueTask(() => resetStore(name)),
     resetAll: () => enqueueTask(resetAllStores),

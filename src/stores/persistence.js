@@ -4,7 +4,7 @@ import { z } from 'zod';
 // Android cannot read back an AsyncStorage value above 2 MB.
 export const MAX_STORE_BYTES = 1_800_000;
 
-const snapshotSchema = z.object({ version: z.int().positive(), state: z.unknown() });
+export const snapshotSchema = z.object({ version: z.int().positive(), state: z.unknown() });
 
 /** `code` is one of readFailed, corrupt, newerVersion, tooLarge and writeFailed. */
 export class StoreError extends Error {
@@ -43,10 +43,20 @@ export function parseSnapshot(definition, snapshot) {
   return definition.schema.parse(migratedState);
 }
 
+function countBytes(text) {
+  return new TextEncoder().encode(text).length;
+}
+
+export function exceedsSizeLimit(definition, state) {
+  return (
+    countBytes(JSON.stringify({ version: getCurrentVersion(definition), state })) > MAX_STORE_BYTES
+  );
+}
+
 /** Validates `state` and returns its stored value. Throws if that exceeds MAX_STORE_BYTES. */
 export function serializeState(definition, state) {
   const value = JSON.stringify(createSnapshot(definition, state));
-  const byteCount = new TextEncoder().encode(value).length;
+  const byteCount = countBytes(value);
   if (byteCount > MAX_STORE_BYTES) {
     throw new StoreError(
       'tooLarge',

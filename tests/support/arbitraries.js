@@ -6,8 +6,8 @@ import { SHIFTS } from '../../src/domain/rotation';
 import { createEntry, createSettings } from './factories';
 
 /** Checks `property` with a fixed seed, so that every run tests the same inputs. */
-export function assertProperty(property) {
-  return fc.assert(property, { seed: 2448, numRuns: 100 });
+export function assertProperty(property, numRuns = 100) {
+  return fc.assert(property, { seed: 2448, numRuns });
 }
 
 function createDateArbitrary(firstDate, dayCount) {
@@ -43,3 +43,8 @@ export const entriesArbitrary = fc.uniqueArray(entryArbitrary, {
   size: 'medium',
   selector: ({ id, type, date }) => (isExclusiveType(type) ? date : id),
 });
+
+export const notesArbitrary = fc.uniqueArray(
+  fc.record({ date: dateArbitrary, text: fc.string({ minLength: 1, unit: 'grapheme' }) }),
+  { selector: ({ date }) => date },
+);

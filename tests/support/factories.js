@@ -92,3 +92,14 @@ export function createQualification(overrides) {
     ...overrides,
   };
 }
+
+export function createScheduleFileContent(overrides) {
+  return {
+    format: 'shift-schedule',
+    version: 1,
+    settings: { ownShift: 'II', rotationRefDate: '2025-03-01', rotationRefShift: 'II' },
+    entries: [],
+    notes: [],
+    ...overrides,
+  };
+}

@@ -26,6 +26,7 @@ function createTestServices(states) {
       shareJson: jest.fn(),
       sharePdf: jest.fn(),
       shareText: jest.fn(),
+      pickFile: jest.fn(async () => null),
       clearCache: jest.fn(),
     },
   };
