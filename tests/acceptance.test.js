@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeFirstRun, openDay, openEntryForm } from './support/calendarSteps';
-import { createFleet } from './support/factories';
+import { createFleet, createSchedule, createScheduleFileContent } from './support/factories';
+import { getSharedJson, selectMenuItem, stubPickedFile } from './support/fileSteps';
 import {
   fillField,
   getButton,
+  listButtonLabels,
   openTab,
   pickDate,
   pressButton,
   selectRadio,
 } from './support/interactions';
+import { deleteAllData } from './support/profileSteps';
 import { readStoredState, renderApp, renderNewInstall, restartApp } from './support/renderApp';
 
 test('check 1, rotation: marks 1 and 4 March as own shift II and 2 March as III', async () => {
@@ -80,6 +83,41 @@ test('check 5, validation: blocks a day off on a date that has leave', async () 
 
   expect(screen.getByRole('alert')).toHaveTextContent(/This day already has leave/);
   expect(readStoredState(services, 'schedule').entries).toMatchObject([{ type: 'leave' }]);
+});
+
+test('check 6, export and import: 20 entries return after deleting all data', async () => {
+  const services = await renderApp();
+  await openEntryForm('1 March', 'Training');
+  await pickDate('Until', '2025-03-20');
+  await pressButton('Save');
+  await pressButton('Close');
+  await selectMenuItem('Export schedule');
+  await selectRadio('My other phone');
+  await pressButton('Share file');
+  await openTab('My profile');
+  await pressButton('Settings');
+  await deleteAllData();
+  await completeFirstRun();
+
+  stubPickedFile(services, getSharedJson(services));
+  await selectMenuItem('Import schedule');
+  await selectRadio('Replace');
+  await pressButton('Import');
+
+  expect(listButtonLabels(/, training$/)).toHaveLength(20);
+});
+
+test('check 7, bad import: a file with the format "other" is rejected and changes nothing', async () => {
+  const services = await renderApp({ schedule: createSchedule([{ type: 'leave' }]) });
+  const expectedValues = services.storage.getValues();
+  stubPickedFile(services, createScheduleFileContent({ format: 'other' }));
+
+  await selectMenuItem('Import schedule');
+
+  expect(
+    screen.getByText('It is not in a Watchroom format. Nothing was changed.'),
+  ).toBeOnTheScreen();
+  expect(services.storage.getValues()).toEqual(expectedValues);
 });
 
 test('check 8, qualification status: an expiry in 30 days is listed under Expiring', async () => {

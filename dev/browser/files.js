@@ -5,7 +5,17 @@ function downloadFile(fileName, text, type) {
   link.click();
 }
 
-/** Replaces the share sheet with a download. */
+function requestFile() {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.onchange = () => resolve(input.files[0]);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}
+
+/** Replaces the share sheet with a download, and the document picker with a file input. */
 export const browserFiles = {
   async shareJson({ fileName, text }) {
     downloadFile(fileName, text, 'application/json');
@@ -16,6 +26,10 @@ export const browserFiles = {
   async shareText(text) {
     downloadFile('shared.txt', text, 'text/plain');
   },
-  // Downloads belong to the browser, so the preview has no cache to clear.
+  // The browser makes no copies of files, so `delete` and `clearCache` have nothing to remove.
+  async pickFile() {
+    const file = await requestFile();
+    return file && { size: file.size, bytes: () => file.arrayBuffer(), delete() {} };
+  },
   async clearCache() {},
 };

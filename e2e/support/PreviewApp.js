@@ -59,6 +59,19 @@ export class PreviewApp {
     await this.getByRole('combobox', label).selectOption({ label: optionLabel });
   }
 
+  /** Presses `buttonName` and picks a file that holds `content` as JSON. */
+  async pickFile(buttonName, content) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await chooser.setFiles({
+      name: 'file.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(JSON.stringify(content)),
+    });
+  }
+
   async failWrites() {
     await this.page.evaluate(() => globalThis.watchroomDemo.storage.failWrites());
   }

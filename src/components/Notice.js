@@ -19,7 +19,11 @@ export function Notice({ tone = 'primary', message, emphasis, children }) {
   return (
     <View style={[layout.row, styles.notice, isError && styles.error]}>
       <Icon name={ICONS[tone]} tone={tone} />
-      <Text role={isError ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+      <Text
+        role={isError ? 'alert' : undefined}
+        aria-live="polite"
+        style={[styles.message, !children && styles.messageWithoutAction]}
+      >
         {message}
         {Boolean(emphasis) && <Text variant="labelLarge">{` ${emphasis}`}</Text>}
       </Text>
@@ -30,10 +34,11 @@ export function Notice({ tone = 'primary', message, emphasis, children }) {
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
   notice: {
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
     borderRadius: radius.field,
     backgroundColor: colors.surfaceVariant,
   },
   error: { backgroundColor: tones.error.container },
+  messageWithoutAction: { paddingRight: spacing.md },
   message: { flex: 1, paddingVertical: spacing.md },
 }));

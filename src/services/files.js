@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -34,6 +35,16 @@ export const files = {
 
   async shareText(message) {
     await Share.share({ message });
+  },
+
+  /** Resolves to a cached copy of the picked file (`size`, `bytes()`, `delete()`), or null. */
+  async pickFile() {
+    // Android reports many JSON files as application/octet-stream, so no type is excluded.
+    const { canceled, assets } = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: true,
+    });
+    return canceled ? null : new File(assets[0].uri);
   },
 
   /** Deletes every file that the app has written to the cache directory. */

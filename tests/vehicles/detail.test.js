@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFault, createFleet, createInspection, createVehicle } from '../support/factories';
+import { selectMenuItem } from '../support/fileSteps';
 import {
   fillField,
   getButton,
@@ -24,11 +25,6 @@ const logs = [
     resolutionNote: 'New bulb',
   }),
 ];
-
-async function selectMenuItem(name) {
-  await pressButton('More options');
-  await pressButton(name);
-}
 
 describe('log', () => {
   test('lists the records newest first', async () => {

@@ -17,6 +17,8 @@ import { useFormSubmit } from './useFormSubmit';
 export function FormSheet({
   form,
   summary,
+  failureMessage,
+  isSubmitDisabled,
   onSave,
   onDelete,
   deleteLabel,
@@ -26,7 +28,11 @@ export function FormSheet({
   const sheetRef = useRef(null);
   const closeSheet = () => sheetRef.current?.close();
   useToastDismissal();
-  const { submitForm, isBusy, errorMessage } = useFormSubmit(form, { onSave, onSaved: closeSheet });
+  const { submitForm, isBusy, errorMessage } = useFormSubmit(form, {
+    onSave,
+    onSaved: closeSheet,
+    failureMessage,
+  });
 
   return (
     <Sheet
@@ -48,6 +54,7 @@ export function FormSheet({
             <Button
               label={errorMessage ? t('common.retry') : submitLabel}
               isBusy={isBusy}
+              disabled={isSubmitDisabled}
               onPress={submitForm}
               style={layout.grow}
             />

@@ -8,7 +8,7 @@ import { showInvalidFormToast } from '../overlay/toasts';
  * `onSaved(result)`. `isBusy` stays true after success, so that a second press during the exit
  * animation does not save twice.
  */
-export function useFormSubmit(form, { confirmSave, onSave, onSaved }) {
+export function useFormSubmit(form, { confirmSave, onSave, onSaved, failureMessage }) {
   const [isSaved, setIsSaved] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -22,7 +22,7 @@ export function useFormSubmit(form, { confirmSave, onSave, onSaved }) {
       setIsSaved(true);
       onSaved?.(result);
     } catch (error) {
-      setErrorMessage(getSaveErrorMessage(error));
+      setErrorMessage(failureMessage ?? getSaveErrorMessage(error));
     }
   }, showInvalidFormToast);
 

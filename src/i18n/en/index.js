@@ -1,6 +1,7 @@
 import calendar from './calendar.json';
 import common from './common.json';
 import equipment from './equipment.json';
+import files from './files.json';
 import hours from './hours.json';
 import onboarding from './onboarding.json';
 import profile from './profile.json';
@@ -18,4 +19,5 @@ export const englishCatalogue = {
   ...equipment,
   ...profile,
   ...settings,
+  ...files,
 };

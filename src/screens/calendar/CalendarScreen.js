@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Header, HeaderInset } from '../../components/Header';
+import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { addCalendarDays, addCalendarMonths, DAYS_PER_WEEK } from '../../domain/dates';
@@ -16,6 +16,7 @@ import { spacing } from '../../theme/tokens';
 import { AgendaView } from './AgendaView';
 import { DaySheet } from './DaySheet';
 import { DutyCard } from './DutyCard';
+import { ScheduleMenu } from './files/ScheduleMenu';
 import { MonthView } from './MonthView';
 import { PeriodBar } from './PeriodBar';
 import { SwipePager } from './SwipePager';
@@ -55,15 +56,14 @@ export function CalendarScreen({ navigation }) {
   return (
     <Screen>
       <Header title={t('tabs.calendar')}>
-        <HeaderInset>
-          <Button
-            mode="contained-tonal"
-            icon="chart-box-outline"
-            isCompact
-            label={t('calendar.halfYear')}
-            onPress={() => openSummary(visibleDate)}
-          />
-        </HeaderInset>
+        <Button
+          mode="contained-tonal"
+          icon="chart-box-outline"
+          isCompact
+          label={t('calendar.halfYear')}
+          onPress={() => openSummary(visibleDate)}
+        />
+        <ScheduleMenu />
       </Header>
       <ScrollView contentContainerStyle={[layout.screenContent, styles.content]}>
         <DutyCard getDay={getDay} onPress={() => openSummary(today)} />

@@ -5,10 +5,12 @@ import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/form/FormLayout';
 import { useFormSubmit } from '../../components/form/useFormSubmit';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { RestoreRow } from '../../components/import/RestoreRow';
 import { showInvalidFormToast } from '../../components/overlay/toasts';
 import { IdentityFields } from '../../components/profile/IdentityFields';
 import { identitySchema, rotationSchema } from '../../components/profile/profileSchema';
 import { RotationFields } from '../../components/profile/RotationFields';
+import { RowCard } from '../../components/RowCard';
 import { Screen } from '../../components/Screen';
 import { createInitialSettings } from '../../domain/settings';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -57,6 +59,9 @@ export function OnboardingScreen() {
             message={t('onboarding.identityMessage')}
           />
           <IdentityFields control={identityForm.control} />
+          <RowCard>
+            <RestoreRow subtitle={t('backup.firstRunHint')} />
+          </RowCard>
         </FormLayout>
       </Screen>
     );

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
+import { RestoreRow } from '../../components/import/RestoreRow';
 import { Row } from '../../components/Row';
 import { RowCard } from '../../components/RowCard';
 import { Screen } from '../../components/Screen';
@@ -18,6 +19,7 @@ import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { formatHalfYear, formatHours } from '../../i18n/format';
 import { layout } from '../../theme/layout';
+import { BackupRow } from './BackupRow';
 import { DeleteAllRow } from './DeleteAllRow';
 
 const THEME_OPTIONS = THEME_NAMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }));
@@ -99,6 +101,8 @@ export function SettingsScreen({ navigation }) {
         </RowCard>
         <SectionTitle title={t('settings.data')} />
         <RowCard>
+          <BackupRow />
+          <RestoreRow subtitle={t('backup.restoreHint')} />
           <DeleteAllRow />
         </RowCard>
         <SectionTitle title={t('settings.about')} />
