@@ -6,7 +6,7 @@ import { createKeywordSchema, createNumericSchema } from './importSchemas';
 export const MAX_IMPORT_BYTES = 10_000_000;
 
 /** Maps each file format to its current version. */
-const FORMAT_VERSIONS = { 'shift-schedule': 1, 'watchroom-backup': 1 };
+const FORMAT_VERSIONS = { 'shift-schedule': 1, 'watchroom-backup': 1, 'question-bank': 1 };
 
 const formatSchema = z.object({ format: createKeywordSchema(Object.keys(FORMAT_VERSIONS)) });
 const versionSchema = z.object({ version: createNumericSchema(z.int().positive()) });

@@ -22,7 +22,7 @@ export function createNumericSchema(numberSchema) {
   return z.union([z.number(), z.string().transform(parseDecimal)]).pipe(numberSchema);
 }
 
-export function isBlank(text) {
+function isBlank(text) {
   return text.trim() === '';
 }
 
@@ -36,8 +36,9 @@ export function createOptionalSchema(schema) {
     .default(null);
 }
 
-export const importedIdSchema = z
-  .union([z.string().trim(), z.int().transform(String)])
-  .pipe(idSchema);
+/** Trimmed text. A spreadsheet or a script writes text such as "24" as a number. */
+export const importedTextSchema = z.union([z.string().trim(), z.number().transform(String)]);
+
+export const importedIdSchema = importedTextSchema.pipe(idSchema);
 
 export const importedDateSchema = z.string().trim().pipe(calendarDateSchema);

@@ -9,6 +9,12 @@ export const calendarDateSchema = z.iso.date();
 export const nameSchema = z.string().max(MAX_NAME_LENGTH);
 export const longTextSchema = z.string().max(MAX_LONG_TEXT_LENGTH);
 
+/** Keeps the precision of `text`. Returns null or undefined if `text` is not a valid time. */
+function convertToUtc(text) {
+  const timestamp = parseISO(text).toJSON();
+  return text.includes('.') ? timestamp : timestamp?.replace('.000', '');
+}
+
 /** A UTC timestamp. Any other ISO 8601 spelling, such as one with an offset, is converted to one. */
 export const timestampSchema = z.union([
   z.iso.datetime(),
@@ -16,6 +22,6 @@ export const timestampSchema = z.union([
     .string()
     .trim()
     .regex(/^\d{4}-\d{2}-\d{2}/)
-    .transform((text) => parseISO(text).toJSON()?.replace('.000', ''))
+    .transform(convertToUtc)
     .pipe(z.iso.datetime()),
 ]);

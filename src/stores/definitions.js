@@ -1,6 +1,8 @@
 import { equipmentSchema } from '../domain/equipment';
 import { fleetSchema } from '../domain/fleet';
 import { qualificationsSchema } from '../domain/qualifications';
+import { questionsSchema } from '../domain/questions';
+import { testResultsSchema } from '../domain/quiz';
 import { scheduleSchema } from '../domain/schedule';
 import { settingsSchema } from '../domain/settings';
 
@@ -25,4 +27,6 @@ export const STORE_DEFINITIONS = [
   },
   { name: 'equipment', schema: equipmentSchema, initialState: [], migrations: [] },
   { name: 'qualifications', schema: qualificationsSchema, initialState: [], migrations: [] },
+  { name: 'questions', schema: questionsSchema, initialState: [], migrations: [] },
+  { name: 'testResults', schema: testResultsSchema, initialState: [], migrations: [] },
 ];

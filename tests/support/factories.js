@@ -103,3 +103,34 @@ export function createScheduleFileContent(overrides) {
     ...overrides,
   };
 }
+
+/** Option A is correct unless `overrides` says otherwise. */
+export function createQuestion(overrides) {
+  return {
+    id: randomUUID(),
+    category: 'First aid',
+    prompt: 'How many?',
+    options: ['One', 'Two', 'Three'],
+    correctIndex: 0,
+    explanation: null,
+    ...overrides,
+  };
+}
+
+export function createQuestions(length, overrides) {
+  return Array.from({ length }, (_, index) =>
+    createQuestion({ prompt: `Prompt ${index + 1}`, ...overrides }),
+  );
+}
+
+export function createResult(overrides) {
+  return {
+    id: randomUUID(),
+    takenAt: TIMESTAMP,
+    category: 'First aid',
+    total: 5,
+    correct: 4,
+    durationSec: 60,
+    ...overrides,
+  };
+}
