@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeFirstRun, openDay, openEntryForm } from './support/calendarSteps';
-import { createFleet, createSchedule, createScheduleFileContent } from './support/factories';
+import {
+  createFleet,
+  createQuestions,
+  createSchedule,
+  createScheduleFileContent,
+} from './support/factories';
 import { getSharedJson, selectMenuItem, stubPickedFile } from './support/fileSteps';
 import {
   fillField,
@@ -13,6 +18,7 @@ import {
   selectRadio,
 } from './support/interactions';
 import { deleteAllData } from './support/profileSteps';
+import { answerQuestions, renderTests, startQuiz } from './support/quizSteps';
 import { readStoredState, renderApp, renderNewInstall, restartApp } from './support/renderApp';
 
 test('check 1, rotation: marks 1 and 4 March as own shift II and 2 March as III', async () => {
@@ -164,4 +170,16 @@ test('check 10, vehicle fault: the list shows a badge until the fault is resolve
   await pressButton('Back');
 
   expect(getButton('301-21, Rescue pumper, Ready')).toBeOnTheScreen();
+});
+
+test('check 11, test statistics: 4 correct answers of 5 show as 80%', async () => {
+  await renderTests({ questions: createQuestions(5) });
+  await startQuiz();
+  await answerQuestions(['One', 'One', 'Two', 'One', 'One']);
+  await pressButton('Done');
+
+  await selectRadio('Statistics');
+
+  expect(screen.getByLabelText('Last test, 80%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Average, 80%')).toBeOnTheScreen();
 });

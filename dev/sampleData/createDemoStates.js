@@ -1,6 +1,12 @@
 import { createInitialSettings } from '../../src/domain/settings';
 import { createSampleEquipment, generateEquipment } from './equipment';
 import { createSampleQualifications } from './qualifications';
+import {
+  createSampleQuestions,
+  createSampleResults,
+  generateQuestions,
+  generateResults,
+} from './quiz';
 import { createSampleSchedule, generateSchedule } from './schedule';
 import { createSampleFleet, generateFleet } from './vehicles';
 
@@ -12,6 +18,8 @@ function createSampleStates(settings, today) {
     schedule: createSampleSchedule(settings, today),
     vehicles,
     equipment: createSampleEquipment(vehicles, today),
+    questions: createSampleQuestions(),
+    testResults: createSampleResults(today),
     qualifications: createSampleQualifications(today),
   };
 }
@@ -23,6 +31,8 @@ export function generateStates(today, yearCount) {
     schedule: generateSchedule(today, yearCount),
     vehicles,
     equipment: generateEquipment(vehicles, today, yearCount),
+    questions: generateQuestions(yearCount),
+    testResults: generateResults(today, yearCount),
     qualifications: createSampleQualifications(today),
   };
 }

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: spacing.xs,
   },
-  titles: { paddingLeft: spacing.md },
+  titles: { paddingLeft: spacing.md, paddingRight: spacing.xs },
   inset: { marginRight: spacing.md },
 });

@@ -6,13 +6,22 @@ import { iconSize, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon, label, tone = 'default', size = 'lg', isBusy, onPress }) {
+export function IconButton({
+  icon,
+  label,
+  tone = 'default',
+  size = 'lg',
+  isBusy,
+  onPress,
+  ...props
+}) {
   return (
     <Touchable
       aria-label={label}
       disabled={isBusy}
       onPress={() => onPress()}
       style={[layout.center, styles.button]}
+      {...props}
     >
       {isBusy ? (
         <ActivityIndicator size={iconSize.md} />

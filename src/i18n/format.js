@@ -27,6 +27,11 @@ export function formatDate(date, patternName = 'medium') {
   return format(parseCalendarDate(date), datePatterns[patternName]);
 }
 
+/** Formats an ISO timestamp in the local time zone. */
+export function formatTimestamp(timestamp, patternName = 'medium') {
+  return format(new Date(timestamp), datePatterns[patternName]);
+}
+
 /** Formats a date with its weekday if it is in the year of `today`, and otherwise with its year. */
 export function formatCompactDate(date, today) {
   return formatDate(date, getYear(date) === getYear(today) ? 'shortWithWeekday' : 'medium');
@@ -76,4 +81,9 @@ export function joinLabel(parts) {
 /** Joins the non-empty `lines` of a text. */
 export function joinLines(lines) {
   return lines.filter(Boolean).join('\n');
+}
+
+/** Joins the non-empty `sentences` of a paragraph. */
+export function joinSentences(sentences) {
+  return sentences.filter(Boolean).join(' ');
 }

@@ -5,6 +5,10 @@ import { HoursSummaryScreen } from '../screens/hours/HoursSummaryScreen';
 import { ProfileFormScreen } from '../screens/profile/ProfileFormScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { QualificationFormScreen } from '../screens/profile/QualificationFormScreen';
+import { QuestionFormScreen } from '../screens/quiz/bank/QuestionFormScreen';
+import { QuizScreen } from '../screens/quiz/session/QuizScreen';
+import { QuizSetupScreen } from '../screens/quiz/session/QuizSetupScreen';
+import { TestsScreen } from '../screens/quiz/TestsScreen';
 import { DefaultNormScreen } from '../screens/settings/DefaultNormScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VehicleDetailScreen } from '../screens/vehicles/detail/VehicleDetailScreen';
@@ -16,6 +20,12 @@ export const INITIAL_TAB_NAME = 'calendar';
 
 /** The tabs in display order. The first of each tab's `screens` is the root of its stack. */
 export const TABS = [
+  {
+    name: 'tests',
+    icon: 'clipboard-check-outline',
+    activeIcon: 'clipboard-check',
+    screens: { Tests: TestsScreen },
+  },
   {
     name: 'calendar',
     icon: 'calendar-month-outline',
@@ -50,4 +60,7 @@ export const FULL_SCREENS = {
   ProfileForm: ProfileFormScreen,
   QualificationForm: QualificationFormScreen,
   DefaultNorm: DefaultNormScreen,
+  QuestionForm: QuestionFormScreen,
+  QuizSetup: QuizSetupScreen,
+  Quiz: QuizScreen,
 };

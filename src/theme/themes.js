@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import { fontVariants } from './fonts';
-import { darkPalette, lightPalette, onFill, shiftFill } from './tokens';
+import { darkPalette, lightPalette, onFill, shiftFill, summaryCardGradient } from './tokens';
 
 /** Appends an alpha channel to a #RRGGBB colour. */
 export function applyOpacity(color, opacity) {
@@ -76,4 +76,14 @@ function createTheme(paperTheme, navigationTheme, palette) {
 export const themes = {
   dark: createTheme(MD3DarkTheme, DarkTheme, darkPalette),
   light: createTheme(MD3LightTheme, DefaultTheme, lightPalette),
+};
+
+/** Overrides the colours of a contained button on the summary gradient. */
+export const summaryCardButtonTheme = {
+  colors: {
+    primary: onFill.default,
+    onPrimary: summaryCardGradient[1],
+    surfaceDisabled: applyOpacity(onFill.default, 0.16),
+    onSurfaceDisabled: applyOpacity(onFill.default, 0.6),
+  },
 };

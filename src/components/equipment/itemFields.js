@@ -1,13 +1,10 @@
 // The item fields that the equipment form and the vehicle log form share.
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { MAX_CHECK_INTERVAL_DAYS } from '../../domain/equipment';
 import { MAX_NAME_LENGTH } from '../../domain/schemas';
 import { t } from '../../i18n';
-import { layout } from '../../theme/layout';
-import { Chip, ChipRow } from '../Chip';
 import { createNumberSchema, createTextSchema } from '../form/fieldSchemas';
+import { ShortcutNumberField } from '../form/ShortcutNumberField';
 import { SuggestionField } from '../form/SuggestionField';
 import { TextField } from '../form/TextField';
 
@@ -22,7 +19,10 @@ export const itemFieldSchemas = {
   }),
 };
 
-const INTERVAL_SHORTCUTS = ['7', '30', '90', '180', '365'];
+const INTERVAL_SHORTCUTS = ['7', '30', '90', '180', '365'].map((dayCount) => ({
+  value: dayCount,
+  label: t('itemForm.intervalShortcut', { dayCount }),
+}));
 
 export function SerialField({ control }) {
   return (
@@ -50,25 +50,12 @@ export function CompartmentField({ control, items }) {
 }
 
 export function CheckIntervalField({ control }) {
-  const { field } = useController({ control, name: 'checkIntervalDays' });
   return (
-    <View style={layout.tightColumn}>
-      <TextField
-        control={control}
-        name="checkIntervalDays"
-        label={t('itemForm.interval')}
-        inputMode="numeric"
-      />
-      <ChipRow>
-        {INTERVAL_SHORTCUTS.map((dayCount) => (
-          <Chip
-            key={dayCount}
-            label={t('itemForm.intervalShortcut', { dayCount })}
-            isSelected={field.value === dayCount}
-            onPress={() => field.onChange(dayCount)}
-          />
-        ))}
-      </ChipRow>
-    </View>
+    <ShortcutNumberField
+      control={control}
+      name="checkIntervalDays"
+      label={t('itemForm.interval')}
+      shortcuts={INTERVAL_SHORTCUTS}
+    />
   );
 }

@@ -8,12 +8,12 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** A vertical radio group of `options` (`{ value, label, description }`). */
+/** A vertical radio group of `options` (`{ value, label, description, isDisabled }`). */
 export function RadioField({ control, name, options }) {
   const { field } = useController({ control, name });
   return (
     <View role="radiogroup">
-      {options.map(({ value, label, description }) => {
+      {options.map(({ value, label, description, isDisabled }) => {
         const isSelected = value === field.value;
         return (
           <Touchable
@@ -21,6 +21,7 @@ export function RadioField({ control, name, options }) {
             role="radio"
             aria-label={joinLabel([label, description])}
             aria-checked={isSelected}
+            disabled={isDisabled}
             onPress={() => field.onChange(value)}
             style={[layout.row, styles.option]}
           >
@@ -28,9 +29,12 @@ export function RadioField({ control, name, options }) {
               name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
               tone={isSelected ? 'primary' : 'muted'}
               size="lg"
+              style={isDisabled && styles.disabledIcon}
             />
             <View style={layout.fill}>
-              <Text variant="titleSmall">{label}</Text>
+              <Text variant="titleSmall" tone={isDisabled ? 'muted' : 'default'}>
+                {label}
+              </Text>
               <Text tone="muted">{description}</Text>
             </View>
           </Touchable>
@@ -41,5 +45,6 @@ export function RadioField({ control, name, options }) {
 }
 
 const styles = StyleSheet.create({
+  disabledIcon: { opacity: 0.3 },
   option: { paddingVertical: spacing.sm },
 });

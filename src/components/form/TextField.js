@@ -7,8 +7,8 @@ import { FIELD_HEIGHT, radius, spacing } from '../../theme/tokens';
 import { useIsInSheet } from '../overlay/SheetContext';
 import { FieldMessage } from './FieldMessage';
 
-/** `inputProps` are passed to Paper's TextInput. */
-export function TextField({ control, name, label, hint, style, ...inputProps }) {
+/** `inputProps` go to Paper's TextInput. A multiline field that `isShort` starts at one line. */
+export function TextField({ control, name, label, hint, isShort, style, ...inputProps }) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const { colors } = useTheme();
@@ -27,7 +27,7 @@ export function TextField({ control, name, label, hint, style, ...inputProps }) 
         onBlur={onBlur}
         render={(props) => <Input {...props} />}
         outlineStyle={styles.outline}
-        contentStyle={inputProps.multiline && styles.multiline}
+        contentStyle={inputProps.multiline && [styles.multiline, isShort && styles.shortMultiline]}
         style={[
           !inputProps.multiline && styles.singleLine,
           { backgroundColor: isInSheet ? colors.surface : colors.background },
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
     paddingTop: 0,
     paddingBottom: 0,
   },
+  shortMultiline: { minHeight: 0 },
 });

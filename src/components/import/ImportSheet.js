@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { compareStrings } from '../../domain/collections';
+import { useStores } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import { joinCaption } from '../../i18n/format';
 import { Button } from '../Button';
@@ -24,8 +25,23 @@ function renderSkippedRow({ section, rowNumber, date, prompt, cause }) {
   );
 }
 
-/** Previews an import: the `content` row (title and subtitle), the skipped rows and `children`. */
-export function ImportSheet({ content, skippedRows, isTooLarge, children, ...sheetProps }) {
+/**
+ * Previews an import with the `content` row (title and subtitle), the skipped rows and `children`.
+ * It refuses the import if `nextState` exceeds the size limit of the store `storeName`.
+ */
+export function ImportSheet({
+  content,
+  skippedRows,
+  storeName,
+  nextState,
+  children,
+  ...sheetProps
+}) {
+  const stores = useStores();
+  const isTooLarge = useMemo(
+    () => stores.exceedsLimit(storeName, nextState),
+    [stores, storeName, nextState],
+  );
   const [isListOpen, setIsListOpen] = useState(false);
   return (
     <>

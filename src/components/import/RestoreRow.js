@@ -13,7 +13,7 @@ import { RowCard } from '../RowCard';
 import { ValueRow } from '../ValueRow';
 import { useFileImport } from './useFileImport';
 
-function countRecords({ schedule, vehicles, equipment, qualifications }) {
+function countRecords({ schedule, vehicles, equipment, qualifications, questions, testResults }) {
   return {
     entries: schedule.entries.length,
     notes: schedule.notes.length,
@@ -21,6 +21,8 @@ function countRecords({ schedule, vehicles, equipment, qualifications }) {
     vehicles: vehicles.vehicles.length,
     logs: vehicles.logs.length,
     equipment: equipment.length,
+    questions: questions.length,
+    testResults: testResults.length,
   };
 }
 

@@ -5,6 +5,7 @@ import files from './files.json';
 import hours from './hours.json';
 import onboarding from './onboarding.json';
 import profile from './profile.json';
+import quiz from './quiz.json';
 import recovery from './recovery.json';
 import settings from './settings.json';
 import vehicles from './vehicles.json';
@@ -20,4 +21,5 @@ export const englishCatalogue = {
   ...profile,
   ...settings,
   ...files,
+  ...quiz,
 };

@@ -14,7 +14,7 @@ import {
 import { useInitialStates, useStores } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
-import { formatDateRange, joinLines } from '../../../i18n/format';
+import { formatDateRange, joinLines, joinSentences } from '../../../i18n/format';
 import { describeCounts } from './describeCounts';
 
 function describeDateRange({ entries, notes }) {
@@ -26,13 +26,11 @@ function describeMerge({ addedCount, updatedCount, changedNoteCount }) {
   if (addedCount + updatedCount + changedNoteCount === 0) {
     return t('import.noChange');
   }
-  return [
+  return joinSentences([
     t('scheduleFile.mergeEntries', { count: addedCount, updatedCount }),
     changedNoteCount > 0 && t('scheduleFile.mergeNotes', { count: changedNoteCount }),
     t('import.keepsRest'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }
 
 function AdoptionSwitch({ control, settings, adoptableSettings }) {
@@ -72,7 +70,6 @@ export function ScheduleImportSheet({ file, onClose }) {
     [schedule, file],
   );
   const plan = plans[useWatch({ control, name: 'mode' })];
-  const isTooLarge = useMemo(() => stores.exceedsLimit('schedule', plan.schedule), [stores, plan]);
   const adoptableSettings = getAdoptableSettings(settings, file);
   const mergeOption = {
     value: 'merge',
@@ -103,7 +100,8 @@ export function ScheduleImportSheet({ file, onClose }) {
       form={form}
       content={{ title: describeCounts(file), subtitle: describeDateRange(file) }}
       skippedRows={plan.skippedRows}
-      isTooLarge={isTooLarge}
+      storeName="schedule"
+      nextState={plan.schedule}
       onSave={handleImport}
       onClose={onClose}
     >
