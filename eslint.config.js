@@ -35,7 +35,7 @@ const productionZone = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'coverage/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'coverage/', 'test-results/', '**/*.d.ts']),
   expoConfig,
   {
     rules: {
@@ -63,7 +63,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'e2e/**'],
+    files: ['**/*.config.js', 'e2e/**', 'server/**', 'dev/start.js'],
     languageOptions: { globals: globals.node },
   },
 ]);

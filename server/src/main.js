@@ -1,0 +1,3 @@
+import { exitWithError, startServer } from './server.js';
+
+await startServer(process.env).catch(exitWithError);
