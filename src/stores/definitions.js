@@ -1,3 +1,4 @@
+import { chatSchema, EMPTY_CHAT } from '../domain/chat';
 import { equipmentSchema } from '../domain/equipment';
 import { fleetSchema } from '../domain/fleet';
 import { qualificationsSchema } from '../domain/qualifications';
@@ -29,4 +30,11 @@ export const STORE_DEFINITIONS = [
   { name: 'qualifications', schema: qualificationsSchema, initialState: [], migrations: [] },
   { name: 'questions', schema: questionsSchema, initialState: [], migrations: [] },
   { name: 'testResults', schema: testResultsSchema, initialState: [], migrations: [] },
+  {
+    name: 'chat',
+    schema: chatSchema,
+    initialState: EMPTY_CHAT,
+    migrations: [],
+    isExcludedFromBackup: true,
+  },
 ];

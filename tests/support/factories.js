@@ -134,3 +134,14 @@ export function createResult(overrides) {
     ...overrides,
   };
 }
+
+export function createMessage(overrides) {
+  return {
+    id: randomUUID(),
+    deviceId: '8b41d7a3-52c9-4e6f-b0d8-1c3a9e7f6502',
+    author: 'Zielińska',
+    body: 'Tanker is refuelled',
+    sentAt: TIMESTAMP,
+    ...overrides,
+  };
+}

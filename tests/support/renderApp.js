@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { getRandomValues, randomUUID } from 'node:crypto';
 import { BackHandler, TextInput } from 'react-native';
 
 import { createMemoryStorage, serializeStates } from '../../dev/memoryStorage';
@@ -19,6 +19,8 @@ function createTestServices(states) {
     storage: createMemoryStorage(serializeStates(states)),
     clock: createClock(),
     createId: randomUUID,
+    getRandomValues,
+    chatApi: null,
     firstWeekday: 1,
     appearance: { setThemeName: jest.fn(), setBackgroundColor: jest.fn() },
     datePicker: { hasOwnDialog: false, Picker: TextDatePicker },
