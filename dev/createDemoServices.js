@@ -1,5 +1,7 @@
 import { createClock } from '../src/services/clock';
+import { createFakeChatServer } from './chat/createFakeChatServer';
 import { createMemoryStorage, serializeStates } from './memoryStorage';
+import { createSampleMessages } from './sampleData/chat';
 import { createDemoStates } from './sampleData/createDemoStates';
 
 /** Returns a running clock that starts at 09:00 local time on `date`. */
@@ -9,7 +11,7 @@ function createClockAt(date) {
 }
 
 /** Returns in-memory stand-ins that hold sample data. docs/development.md lists the options. */
-export function createDemoServices({ demo, today, theme = 'dark', shift = 'II', corrupt }) {
+export function createDemoServices({ demo, today, theme = 'dark', shift = 'II', corrupt, api }) {
   const clock = today ? createClockAt(today) : createClock();
   const states = createDemoStates({
     dataSetName: demo,
@@ -21,7 +23,11 @@ export function createDemoServices({ demo, today, theme = 'dark', shift = 'II', 
   if (corrupt) {
     storage.truncateStore(corrupt);
   }
+  const chatServer = createFakeChatServer({
+    getNow: clock.getNow,
+    messages: createSampleMessages(clock.getNow()),
+  });
   // End-to-end tests and the debugger console set the stand-ins' failure switches through this.
-  globalThis.watchroomDemo = { storage };
-  return { clock, storage };
+  globalThis.watchroomDemo = { storage, chatSwitches: chatServer.switches };
+  return { clock, storage, chatApi: api ? chatServer.chatApi : null };
 }

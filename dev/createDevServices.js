@@ -1,15 +1,29 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createServices } from '../src/services/createServices';
 import { createBrowserServices, readPreviewOptions } from './browser/createBrowserServices';
 import { createDemoServices } from './createDemoServices';
 
+const isBrowser = Platform.OS === 'web';
+
+/** The chat server runs on the host that serves the bundle, which a phone on the LAN can reach. */
+function getDevApiUrl() {
+  const { hostname } = isBrowser
+    ? window.location
+    : new URL(`http://${Constants.expoConfig.hostUri ?? 'localhost'}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? 8787}`;
+}
+
 /** Returns the production services, with stand-ins for the browser and for demo mode. */
 export function createDevServices() {
-  const isBrowser = Platform.OS === 'web';
-  const options = { demo: process.env.EXPO_PUBLIC_DEMO, ...(isBrowser && readPreviewOptions()) };
+  const options = {
+    demo: process.env.EXPO_PUBLIC_DEMO,
+    api: process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
+    ...(isBrowser && readPreviewOptions()),
+  };
   return {
-    ...createServices(),
+    ...createServices({ apiUrl: options.api }),
     ...(isBrowser && createBrowserServices()),
     ...(options.demo !== undefined && createDemoServices(options)),
   };

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { completeFirstRun, openDay, openEntryForm } from './support/calendarSteps';
+import { renderRoom, sendMessage } from './support/chatSteps';
 import {
   createFleet,
   createQuestions,
@@ -182,4 +183,16 @@ test('check 11, test statistics: 4 correct answers of 5 show as 80%', async () =
 
   expect(screen.getByLabelText('Last test, 80%')).toBeOnTheScreen();
   expect(screen.getByLabelText('Average, 80%')).toBeOnTheScreen();
+});
+
+test('check 12, offline chat: a message is pending offline and sent after Retry', async () => {
+  const { switches } = await renderRoom();
+  switches.dropsRequests = true;
+  await sendMessage('Engine 2 back in service');
+  expect(screen.getByText('09:00 · Pending')).toBeOnTheScreen();
+
+  switches.dropsRequests = false;
+  await pressButton('Retry');
+
+  expect(screen.getByText('09:00 · Sent')).toBeOnTheScreen();
 });

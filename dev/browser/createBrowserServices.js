@@ -19,5 +19,7 @@ export function readPreviewOptions() {
 export function createBrowserServices() {
   // Inputs in a sheet call this function, which react-native-web has only under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  // On a device a multiline input grows with its text, and an input has no focus outline.
+  document.styleSheets[0].insertRule('textarea { field-sizing: content; outline: none; }');
   return { appearance: browserAppearance, datePicker: browserDatePicker, files: browserFiles };
 }

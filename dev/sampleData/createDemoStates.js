@@ -1,4 +1,5 @@
 import { createInitialSettings } from '../../src/domain/settings';
+import { SAMPLE_DEVICE_ID, SAMPLE_ROOM_CODE } from './chat';
 import { createSampleEquipment, generateEquipment } from './equipment';
 import { createSampleQualifications } from './qualifications';
 import {
@@ -47,8 +48,9 @@ export function createDemoStates({ dataSetName, today, theme, ownShift }) {
     rotationRefShift: 'II',
   };
   const settings = {
-    ...createInitialSettings(profile, '3f2a6c1e-0b7d-4c55-9a10-5d8e2f4b7a01'),
+    ...createInitialSettings(profile, SAMPLE_DEVICE_ID),
     theme,
+    chatRoomCode: dataSetName === 'empty' ? null : SAMPLE_ROOM_CODE,
   };
   switch (dataSetName) {
     case 'new':

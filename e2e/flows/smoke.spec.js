@@ -3,12 +3,7 @@ import { expect, test } from '../support/fixtures';
 test('keeps the first run and an entry across a reload', async ({ app, page }) => {
   await page.clock.setSystemTime('2025-03-13T09:00:00+01:00');
   await page.goto('/');
-  await app.fillField('Your name', 'Nowak');
-  await app.selectRadio('Shift II');
-  await app.pressButton('Next');
-  await app.pickDate('Reference date', '2025-03-01');
-  await app.selectRadio('Shift II');
-  await app.pressButton('Open my calendar');
+  await app.completeFirstRun('Nowak');
   await app.pressButton(/^Friday 14 March 2025/);
   await app.pressButton('Add entry');
   await app.fillField('Hours', '6,5');

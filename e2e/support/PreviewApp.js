@@ -76,6 +76,27 @@ export class PreviewApp {
     await this.page.evaluate(() => globalThis.watchroomDemo.storage.failWrites());
   }
 
+  async setChatSwitches(switches) {
+    await this.page.evaluate(
+      (values) => Object.assign(globalThis.watchroomDemo.chatSwitches, values),
+      switches,
+    );
+  }
+
+  async sendMessage(text) {
+    await this.fillField('Message your shift', text);
+    await this.pressButton('Send');
+  }
+
+  async completeFirstRun(name) {
+    await this.fillField('Your name', name);
+    await this.selectRadio('Shift II');
+    await this.pressButton('Next');
+    await this.pickDate('Reference date', '2025-03-01');
+    await this.selectRadio('Shift II');
+    await this.pressButton('Open my calendar');
+  }
+
   async scrollToEnd() {
     const { width, height } = this.page.viewportSize();
     await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);

@@ -14,7 +14,7 @@ const MESSAGES_PER_WRITER = 40;
 const MESSAGE_COUNT = WRITER_COUNT * MESSAGES_PER_WRITER;
 const MAX_ATTEMPT_COUNT = 300;
 const RETRY_DELAY_MS = 100;
-const { POSTGRES_RESTART_COMMAND } = process.env;
+const POSTGRES_RESTART_COMMAND = process.env.POSTGRES_RESTART_COMMAND;
 
 /**
  * Writes and polls one room through two server processes. `interruptDatabase` starts when half of

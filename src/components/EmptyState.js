@@ -32,7 +32,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, isCompact, 
       <Text tone="muted" isCentered style={styles.text}>
         {message}
       </Text>
-      <View style={styles.actions}>{children}</View>
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { EquipmentListScreen } from '../screens/equipment/EquipmentListScreen';
 import { ItemFormScreen } from '../screens/equipment/ItemFormScreen';
 import { HoursSummaryScreen } from '../screens/hours/HoursSummaryScreen';
@@ -50,6 +51,7 @@ export const TABS = [
     activeIcon: 'toolbox',
     screens: { EquipmentList: EquipmentListScreen },
   },
+  { name: 'chat', icon: 'forum-outline', activeIcon: 'forum', screens: { Chat: ChatScreen } },
 ];
 
 /** Screens that cover the tab bar and can be opened from any tab. */

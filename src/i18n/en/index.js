@@ -1,4 +1,5 @@
 import calendar from './calendar.json';
+import chat from './chat.json';
 import common from './common.json';
 import equipment from './equipment.json';
 import files from './files.json';
@@ -22,4 +23,5 @@ export const englishCatalogue = {
   ...settings,
   ...files,
   ...quiz,
+  ...chat,
 };
