@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFault, createInspection, TODAY } from '../support/factories';
+import { createFault, createInspection, createLog, TODAY } from '../support/factories';
 import {
   fillField,
   getButton,
@@ -68,6 +68,23 @@ describe('every record', () => {
     await pressButton(choice);
 
     expect(readStoredState(services, 'vehicles').logs).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    ['inspection', 'Notes (optional)'],
+    ['fault', 'What is wrong?'],
+    ['addedEquipment', 'Name'],
+    ['removedEquipment', 'Name'],
+  ])('of kind %s can be opened and edited', async (kind, fieldLabel) => {
+    const log = kind === 'inspection' ? createInspection() : createLog({ kind, text: 'Original' });
+    const services = await renderVehicleDetail([log]);
+    await pressButton('11 Mar');
+    await pressButton('Edit');
+
+    await fillField(fieldLabel, 'Edited');
+    await pressButton(/^Save/);
+
+    expect(readStoredState(services, 'vehicles').logs).toMatchObject([{ kind, text: 'Edited' }]);
   });
 
   test('keeps its author and resolution when edited', async () => {

@@ -8,6 +8,7 @@ const LOG_STYLES = {
   passed: { icon: 'clipboard-check', tone: 'success' },
   failed: { icon: 'clipboard-alert', tone: 'error' },
   inspection: { icon: 'clipboard-text', tone: 'muted' },
+  removedEquipment: { icon: 'toolbox-outline', tone: 'muted' },
   addedEquipment: { icon: 'toolbox', tone: 'primary' },
 };
 

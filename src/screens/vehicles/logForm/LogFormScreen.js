@@ -24,8 +24,9 @@ const FIELDS_BY_KIND = {
   inspection: InspectionFields,
   fault: FaultFields,
   addedEquipment: EquipmentFields,
+  removedEquipment: EquipmentFields,
 };
-const KIND_OPTIONS = Object.keys(FIELDS_BY_KIND).map((value) => ({
+const KIND_OPTIONS = ['inspection', 'fault', 'addedEquipment'].map((value) => ({
   value,
   label: t(`log.kinds.${value}`),
 }));
