@@ -17,7 +17,7 @@ const originsSchema = z
       .map((origin) => origin.trim())
       .filter(Boolean),
   )
-  .pipe(z.array(z.url().transform((url) => new URL(url).origin)));
+  .pipe(z.array(z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)));
 
 const configSchema = z.object({
   DATABASE_URL: z

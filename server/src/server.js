@@ -5,9 +5,8 @@ import { pino } from 'pino';
 import { createApp } from './app.js';
 import { parseConfig } from './config.js';
 import { createDatabase, migrateDatabase } from './database.js';
-import { getSafeErrorFields } from './errors.js';
-import { PURGE_INTERVAL_MS, SHUTDOWN_TIMEOUT_MS } from './limits.js';
-import { deleteExpiredMessages } from './messages.js';
+import { SHUTDOWN_TIMEOUT_MS } from './limits.js';
+import { startPurging } from './purge.js';
 
 /** Migrates the database and serves until SIGINT or SIGTERM, then finishes the active requests. */
 export async function startServer(environment) {
@@ -21,16 +20,12 @@ export async function startServer(environment) {
   });
   await once(httpServer, 'listening');
 
-  const purgeMessages = () =>
-    deleteExpiredMessages(database).catch((error) =>
-      logger.error({ error: getSafeErrorFields(error) }, 'Deleting expired messages failed'),
-    );
-  const purgeTimer = setInterval(purgeMessages, PURGE_INTERVAL_MS);
+  const stopPurging = await startPurging(database, logger);
 
   function stopServer() {
     if (httpServer.listening) {
       logger.info('Shutting down');
-      clearInterval(purgeTimer);
+      stopPurging();
       httpServer.close(database.close);
       setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
     }
@@ -38,7 +33,6 @@ export async function startServer(environment) {
   process.on('SIGINT', stopServer).on('SIGTERM', stopServer);
 
   const { port } = httpServer.address();
-  await purgeMessages();
   logger.info({ port }, 'Listening');
 }
 

@@ -6,7 +6,7 @@ import { createDayLookup } from './days';
 import { isExclusiveType } from './entryTypes';
 import { getCountedHours } from './hours';
 import { sumDecimals } from './numbers';
-import { isOwnShiftDay } from './rotation';
+import { isOwnShiftDay, SHIFT_HOURS } from './rotation';
 import { removeEntries } from './schedule';
 
 export const MAX_RANGE_DAY_COUNT = 366;
@@ -42,6 +42,7 @@ function countsFullShift({ isOnDuty, isOwnShift, exclusiveEntry }) {
  * - `days`: the days that receive an entry.
  * - `conflictingEntries`: exclusive entries on the draft's dates, if the draft is exclusive too.
  * - `fullShiftDays`: the days on which a day duty is added to 24 hours that already count.
+ * - `cancelledHours`: the duty and leave hours that a day off or sick leave removes.
  */
 export function planEntries({ settings, entries, draft, editedEntry }) {
   const getDay = createDayLookup({
@@ -56,6 +57,10 @@ export function planEntries({ settings, entries, draft, editedEntry }) {
     days,
     conflictingEntries: candidateDays.filter(hasConflict).map((day) => day.exclusiveEntry),
     fullShiftDays: draft.type === 'dayDuty' ? days.filter(countsFullShift) : [],
+    skippedCount: candidateDays.length - days.length,
+    cancelledHours: ['dayOff', 'sickLeave'].includes(draft.type)
+      ? days.filter(countsFullShift).length * SHIFT_HOURS
+      : 0,
     ownShiftCount: days.filter(({ isOwnShift }) => isOwnShift).length,
     countedHours: sumDecimals(days.map(({ isOwnShift }) => getCountedHours(draft, isOwnShift))),
   };
@@ -81,7 +86,8 @@ function applyDraftToEntry({ seriesId, ...entry }, { type, startDate, hours, lab
 /** Returns `schedule` with the entries of `draft` added, or with `editedEntry` updated from it. */
 export function saveEntryDraft(schedule, { settings, draft, editedEntry, createId, timestamp }) {
   const plan = planEntries({ settings, entries: schedule.entries, draft, editedEntry });
-  const series = plan.days.length > 1 ? { seriesId: createId() } : {};
+  const daysOff = draft.marksShiftsOff ? plan.fullShiftDays : [];
+  const series = plan.days.length + daysOff.length > 1 ? { seriesId: createId() } : {};
   const createEntries = (days, { type, hours, label }) =>
     days.map(({ date }) => ({
       id: createId(),
@@ -94,9 +100,7 @@ export function saveEntryDraft(schedule, { settings, draft, editedEntry, createI
       updatedAt: timestamp,
     }));
 
-  const dayOffEntries = draft.marksShiftsOff
-    ? createEntries(plan.fullShiftDays, { type: 'dayOff', hours: 0, label: null })
-    : [];
+  const dayOffEntries = createEntries(daysOff, { type: 'dayOff', hours: 0, label: null });
   if (editedEntry) {
     const updatedEntry = applyDraftToEntry(editedEntry, draft, timestamp);
     return insertEntries(removeEntries(schedule, [editedEntry]), [updatedEntry, ...dayOffEntries]);

@@ -19,7 +19,7 @@ const ABSENCE_TYPES = ['dayOff', 'leave', 'sickLeave'];
 const EVENT_TYPES = ['training', 'drill', 'trip', 'other'];
 
 /** An absence cancels the duty that the rotation implies. */
-export function isAbsenceType(type) {
+function isAbsenceType(type) {
   return ABSENCE_TYPES.includes(type);
 }
 
@@ -38,9 +38,11 @@ export function getHoursConstraints(type) {
   if (isExclusiveType(type)) {
     return null;
   }
-  return isEventType(type)
-    ? { min: 0, max: MAX_ENTRY_HOURS, isOptional: true }
-    : { min: 0.5, max: MAX_ENTRY_HOURS, isOptional: false };
+  return {
+    min: type === 'overtime' ? 0.5 : 0,
+    max: MAX_ENTRY_HOURS,
+    isOptional: isEventType(type),
+  };
 }
 
 /** Returns the `hours` of an entry of `type` for which the user has entered none. */

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { compareStrings } from './collections';
 import { addCalendarDays } from './dates';
 import { getDueStatus } from './deadlines';
-import { calendarDateSchema, idSchema, longTextSchema, nameSchema } from './schemas';
+import {
+  calendarDateSchema,
+  createRecordsSchema,
+  idSchema,
+  longTextSchema,
+  nameSchema,
+} from './schemas';
 import { compareNaturally } from './text';
 
 export const CONDITIONS = ['ok', 'worn', 'faulty', 'outOfService'];
@@ -26,7 +32,7 @@ const itemSchema = z.object({
   note: longTextSchema,
 });
 
-export const equipmentSchema = z.array(itemSchema);
+export const equipmentSchema = createRecordsSchema(itemSchema);
 
 export const DEFAULT_ITEM_FIELDS = {
   name: '',

@@ -8,7 +8,7 @@ import { removeVehicle } from './fleet';
  * Returns the vehicles state with the log records of a move, or no state if the vehicle is
  * unchanged. `previousItem` is undefined for a new item, and `item` for a deleted one.
  */
-function logMove(fleet, { previousItem, item, createLog }) {
+function appendMoveLogs(fleet, { previousItem, item, createLog }) {
   if (previousItem?.vehicleId === item?.vehicleId) {
     return {};
   }
@@ -27,7 +27,7 @@ function logMove(fleet, { previousItem, item, createLog }) {
 export function saveItem({ equipment, vehicles }, item, createLog) {
   return {
     equipment: upsertRecord(equipment, item),
-    ...logMove(vehicles, { previousItem: findRecord(equipment, item.id), item, createLog }),
+    ...appendMoveLogs(vehicles, { previousItem: findRecord(equipment, item.id), item, createLog }),
   };
 }
 
@@ -46,7 +46,7 @@ export function putItemOnVehicle(
 export function deleteItem({ equipment, vehicles }, itemId, createLog) {
   return {
     equipment: removeRecord(equipment, itemId),
-    ...logMove(vehicles, { previousItem: findRecord(equipment, itemId), createLog }),
+    ...appendMoveLogs(vehicles, { previousItem: findRecord(equipment, itemId), createLog }),
   };
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { removeRecord, upsertRecord } from './collections';
 import {
   calendarDateSchema,
+  createRecordsSchema,
   idSchema,
   longTextSchema,
   nameSchema,
@@ -72,7 +73,10 @@ const logSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-export const fleetSchema = z.object({ vehicles: z.array(vehicleSchema), logs: z.array(logSchema) });
+export const fleetSchema = z.object({
+  vehicles: createRecordsSchema(vehicleSchema),
+  logs: createRecordsSchema(logSchema),
+});
 
 export function findVehicleByCallSign(vehicles, callSign) {
   return vehicles.find((vehicle) => getCaselessKey(vehicle.callSign) === getCaselessKey(callSign));

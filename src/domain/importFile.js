@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createKeywordSchema, createNumericSchema } from './importSchemas';
 
-export const MAX_IMPORT_BYTES = 10_000_000;
+const MAX_IMPORT_BYTES = 10_000_000;
 
 /** Maps each file format to its current version. */
 const FORMAT_VERSIONS = { 'shift-schedule': 1, 'watchroom-backup': 1, 'question-bank': 1 };

@@ -36,8 +36,14 @@ export function createOptionalSchema(schema) {
     .default(null);
 }
 
-/** Trimmed text. A spreadsheet or a script writes text such as "24" as a number. */
-export const importedTextSchema = z.union([z.string().trim(), z.number().transform(String)]);
+/** Trimmed text with LF line ends. A spreadsheet writes text such as "24" as a number. */
+export const importedTextSchema = z.union([
+  z
+    .string()
+    .trim()
+    .overwrite((text) => text.replace(/\r\n?/g, '\n')),
+  z.number().transform(String),
+]);
 
 export const importedIdSchema = importedTextSchema.pipe(idSchema);
 

@@ -2,7 +2,14 @@ import { z } from 'zod';
 
 import { getDayOffset, repeatInterval } from './dates';
 import { getDueStatus } from './deadlines';
-import { calendarDateSchema, idSchema, longTextSchema, nameSchema } from './schemas';
+import {
+  calendarDateSchema,
+  createRecordsSchema,
+  idSchema,
+  longTextSchema,
+  MAX_DATE,
+  nameSchema,
+} from './schemas';
 
 export const QUALIFICATION_CATEGORIES = [
   'firstAid',
@@ -16,7 +23,7 @@ export const QUALIFICATION_CATEGORIES = [
 const STATUSES = ['expired', 'expiring', 'planned', 'valid'];
 const EXPIRING_DAY_COUNT = 60;
 
-export const qualificationsSchema = z.array(
+export const qualificationsSchema = createRecordsSchema(
   z.object({
     id: idSchema,
     name: nameSchema.min(1),
@@ -49,16 +56,16 @@ export function hasPendingPlan({ completedOn, plannedOn }) {
   return plannedOn !== null && (completedOn === null || plannedOn > completedOn);
 }
 
-/** Returns the days from `today` to the planned date or else the expiry; Infinity without either. */
-export function getDaysLeft(qualification, today) {
+/** Returns `plannedOn` for a planned qualification, and otherwise `expiresOn`, which may be null. */
+export function getStatusDate(qualification, today) {
   const isPlanned = getQualificationStatus(qualification, today) === 'planned';
-  const date = isPlanned ? qualification.plannedOn : qualification.expiresOn;
-  return date ? getDayOffset(today, date) : Infinity;
+  return isPlanned ? qualification.plannedOn : qualification.expiresOn;
 }
 
 /** Lists `{ status, items }` for every status, with the date nearest to `today` first. */
 export function groupQualifications(qualifications, today) {
-  const getDistance = (qualification) => Math.abs(getDaysLeft(qualification, today));
+  const getDistance = (qualification) =>
+    Math.abs(getDayOffset(today, getStatusDate(qualification, today) ?? MAX_DATE));
   return STATUSES.map((status) => ({
     status,
     items: qualifications

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { groupByKey } from './collections';
-import { idSchema, longTextSchema, nameSchema } from './schemas';
+import { createRecordsSchema, idSchema, longTextSchema, nameSchema } from './schemas';
 import { compareNaturally, getCaselessKey } from './text';
 
 export const MIN_OPTION_COUNT = 2;
@@ -17,7 +17,7 @@ export function hasCorrectOption({ options, correctIndex }) {
   return options[correctIndex] !== undefined;
 }
 
-export const questionsSchema = z.array(
+export const questionsSchema = createRecordsSchema(
   z
     .object({
       id: idSchema,

@@ -1,21 +1,23 @@
 import { z } from 'zod';
 
 import { groupByKey } from './collections';
-import { idSchema, nameSchema, timestampSchema } from './schemas';
+import { createRecordsSchema, idSchema, nameSchema, timestampSchema } from './schemas';
 
 export const MIN_QUIZ_LENGTH = 5;
 export const MAX_QUIZ_LENGTH = 50;
 
-const countsSchema = z.object({ total: z.int().positive(), correct: z.int().min(0) });
+const countsSchema = z
+  .object({ total: z.int().positive(), correct: z.int().min(0) })
+  .refine(({ correct, total }) => correct <= total, { path: ['correct'] });
 
-export const testResultsSchema = z.array(
-  countsSchema.extend({
+export const testResultsSchema = createRecordsSchema(
+  countsSchema.safeExtend({
     id: idSchema,
     takenAt: timestampSchema,
     category: nameSchema.nullable(),
     durationSec: z.int().min(0),
     // The counts per category of a test whose `category` is null.
-    categoryCounts: z.array(countsSchema.extend({ category: nameSchema })).optional(),
+    categoryCounts: z.array(countsSchema.safeExtend({ category: nameSchema })).optional(),
   }),
 );
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ENTRY_TYPES, isExclusiveType, MAX_ENTRY_HOURS } from './entryTypes';
 import {
   calendarDateSchema,
+  createRecordsSchema,
   idSchema,
   longTextSchema,
   nameSchema,
@@ -31,9 +32,10 @@ function hasUniqueExclusiveDates(entries) {
 }
 
 export const scheduleSchema = z.object({
-  entries: z
-    .array(entrySchema)
-    .refine(hasUniqueExclusiveDates, 'A date has more than one entry of an exclusive type'),
+  entries: createRecordsSchema(entrySchema).refine(
+    hasUniqueExclusiveDates,
+    'A date has more than one entry of an exclusive type',
+  ),
   notes: z.array(noteSchema),
 });
 

@@ -9,6 +9,7 @@ import {
   createOptionalSchema,
   importedDateSchema,
   importedIdSchema,
+  importedTextSchema,
 } from './importSchemas';
 import { roundToHundredths } from './numbers';
 import { SHIFTS } from './rotation';
@@ -33,8 +34,9 @@ const fileSchema = z.object({
       rotationRefShift: shiftSchema,
       previousShifts: z
         .array(z.object({ shift: shiftSchema, endDate: importedDateSchema }))
+        .nullable()
         .transform((shifts) =>
-          shifts.sort((first, second) => compareStrings(first.endDate, second.endDate)),
+          shifts?.sort((first, second) => compareStrings(first.endDate, second.endDate)),
         )
         .optional(),
     }),
@@ -69,7 +71,7 @@ const entryRowSchema = z
     date: importedDateSchema,
     type: createKeywordSchema(ENTRY_TYPES),
     hours: createNumericSchema(entrySchema.shape.hours).nullable().default(null),
-    label: createOptionalSchema(nameSchema),
+    label: createOptionalSchema(importedTextSchema.pipe(nameSchema)),
     seriesId: createOptionalSchema(importedIdSchema),
     createdAt: createOptionalSchema(timestampSchema),
     updatedAt: createOptionalSchema(timestampSchema),
@@ -77,7 +79,10 @@ const entryRowSchema = z
   .refine(hasValidHours, { path: ['hours'] })
   .transform(applyEntryDefaults);
 
-const noteRowSchema = noteSchema.extend({ date: importedDateSchema });
+const noteRowSchema = z.object({
+  date: importedDateSchema,
+  text: importedTextSchema.pipe(noteSchema.shape.text),
+});
 
 /** Returns the content of a schedule file. The scope "crew" omits everything personal. */
 export function createScheduleFile({ settings, entries, notes, scope, exportedAt }) {

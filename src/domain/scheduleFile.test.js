@@ -98,6 +98,10 @@ describe('parseScheduleFile', () => {
     ['a byte order mark', `\ufeff${createText()}`],
     ['CRLF line ends', createText().replaceAll('\n', '\r\n')],
     ['the version as text', createText({ version: '1' })],
+    [
+      'null previousShifts',
+      createText().replace('"ownShift"', '"previousShifts": null, "ownShift"'),
+    ],
     ['no notes', createText({ notes: undefined })],
   ])('parses a file with %s like a clean one', (description, text) => {
     expect(parseScheduleFile(text)).toEqual(parseScheduleFile(createText()));
@@ -116,6 +120,16 @@ describe('parseScheduleFile', () => {
     expect(parseEntry(overrides).entries).toEqual([entry]);
   });
 
+  test.each([
+    ['a\r\nb', ['a\nb']],
+    [998, ['998']],
+    [' ', []],
+  ])('parses the note text %j as %j', (text, expectedTexts) => {
+    const { notes } = parseScheduleFile(createText({ notes: [{ date: '2025-03-13', text }] }));
+
+    expect(notes.map((note) => note.text)).toEqual(expectedTexts);
+  });
+
   test('parses an absence that has only an id, a date and a type', () => {
     const text = createText({ entries: [{ id: 7, date: '2025-03-13', type: 'Sick leave' }] });
 
@@ -127,6 +141,7 @@ describe('parseScheduleFile', () => {
   test.each([
     [{ date: '13.03.2025' }, 'date'],
     [{ date: '2025-02-30' }, 'date'],
+    [{ date: '9999-12-31' }, 'date'],
     [{ type: 'holiday' }, 'type'],
     [{ type: 'drill', hours: '' }, 'hours'],
     [{ hours: undefined }, 'hours'],

@@ -14,18 +14,19 @@ function findConflictingRows(entries, entryRows) {
       .filter(({ record }) => isExclusiveType(record.type))
       .map((row) => [row.record.date, row]),
   );
-  const occupiedDates = new Set(
-    exclusiveEntries.filter(({ id }) => !importedIds.has(id)).map(({ date }) => date),
-  );
+  const uncheckedDates = exclusiveEntries
+    .filter(({ id }) => !importedIds.has(id))
+    .map(({ date }) => date);
 
   const conflictingRows = new Set();
-  // A skipped row leaves the entry with its id unchanged, which can occupy one more date. Iterating
-  // over a Set also visits the dates that are added during the iteration.
-  for (const date of occupiedDates) {
-    const row = exclusiveRowsByDate.get(date);
-    if (row) {
+  while (uncheckedDates.length > 0) {
+    const row = exclusiveRowsByDate.get(uncheckedDates.pop());
+    if (row && !conflictingRows.has(row)) {
       conflictingRows.add(row);
-      occupiedDates.add(datesById.get(row.record.id) ?? date);
+      // The entry that the skipped row would have replaced remains, and can cause another conflict.
+      if (datesById.has(row.record.id)) {
+        uncheckedDates.push(datesById.get(row.record.id));
+      }
     }
   }
   return conflictingRows;

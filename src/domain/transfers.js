@@ -26,3 +26,10 @@ export function removeLastTransfer(settings) {
     previousShifts: previousShifts.slice(0, -1),
   };
 }
+
+/** Replaces the latest own shift. Correcting it to the previous shift removes the transfer. */
+export function correctOwnShift(settings, ownShift) {
+  return settings.previousShifts?.at(-1)?.shift === ownShift
+    ? removeLastTransfer(settings)
+    : { ...settings, ownShift };
+}

@@ -3,7 +3,7 @@ import { compareStrings } from './collections';
 import { getDayOffset } from './dates';
 
 /** Orders records by `date`, then by `createdAt`. */
-export function compareLogs(first, second) {
+function compareLogs(first, second) {
   return (
     compareStrings(first.date, second.date) ||
     compareStrings(first.createdAt ?? '', second.createdAt ?? '')

@@ -37,7 +37,7 @@ export function listVehicleOverviews({ vehicles, logs }, today) {
     }))
     .sort(
       (first, second) =>
-        second.status.needsAttention - first.status.needsAttention ||
+        Number(second.status.needsAttention) - Number(first.status.needsAttention) ||
         compareNaturally(first.vehicle.callSign, second.vehicle.callSign),
     );
 }

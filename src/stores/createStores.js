@@ -7,6 +7,7 @@ import {
   getStorageKey,
   readState,
   serializeState,
+  StoreError,
   writeValue,
 } from './persistence';
 import { createTaskQueue } from './taskQueue';
@@ -50,6 +51,25 @@ export function createStores(storage, storeDefinitions = STORE_DEFINITIONS) {
     return serializeState(definitions[name], state);
   }
 
+  /** A store that cannot be rolled back takes its written state, so memory matches storage. */
+  async function rollBackStores(names, writtenStates) {
+    const failedNames = [];
+    for (const name of names) {
+      try {
+        await writeValue(storage, name, serializeLoadedState(byName[name].getState(), name));
+      } catch {
+        setLoadedState(name, writtenStates[name]);
+        failedNames.push(name);
+      }
+    }
+    if (failedNames.length > 0) {
+      throw new StoreError(
+        'rollbackFailed',
+        `Rolling back stores ${failedNames.join(', ')} failed`,
+      );
+    }
+  }
+
   /** Validates all of `nextStates`, then writes them in key order, rolling back on failure. */
   async function commitStates(nextStates) {
     const values = mapValues(nextStates, serializeLoadedState);
@@ -60,9 +80,7 @@ export function createStores(storage, storeDefinitions = STORE_DEFINITIONS) {
         writtenNames.push(name);
       }
     } catch (error) {
-      for (const name of writtenNames.reverse()) {
-        await writeValue(storage, name, serializeLoadedState(byName[name].getState(), name));
-      }
+      await rollBackStores(writtenNames.reverse(), nextStates);
       throw error;
     }
     writtenNames.forEach((name) => setLoadedState(name, nextStates[name]));

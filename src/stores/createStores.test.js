@@ -83,6 +83,19 @@ describe('update', () => {
     await expect(appendItem(stores, 'first', 'a')).rejects.toThrow('its load status is "corrupt"');
   });
 
+  test('reports a failed rollback and keeps memory equal to storage', async () => {
+    const { storage, stores } = await loadStores();
+    storage.setItem = jest
+      .fn()
+      .mockImplementationOnce(storage.setItem)
+      .mockRejectedValue(new Error('Simulated write failure'));
+
+    const update = stores.updateMany(() => ({ first: ['b'], second: ['b'] }));
+
+    await expect(update).rejects.toMatchObject({ code: 'rollbackFailed' });
+    expect(stores.getStates()).toEqual({ first: ['b'], second: [] });
+  });
+
   test('rolls back the first store when writing the second fails', async () => {
     const { storage, stores } = await loadStores();
     await appendItem(stores, 'first', 'a');

@@ -6,7 +6,7 @@ export const MAX_STORE_BYTES = 1_800_000;
 
 export const snapshotSchema = z.object({ version: z.int().positive(), state: z.unknown() });
 
-/** `code` is one of readFailed, corrupt, newerVersion, tooLarge and writeFailed. */
+/** `code` is one of readFailed, corrupt, newerVersion, tooLarge, writeFailed and rollbackFailed. */
 export class StoreError extends Error {
   constructor(code, message, options) {
     super(message, options);

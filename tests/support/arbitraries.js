@@ -44,7 +44,13 @@ export const entriesArbitrary = fc.uniqueArray(entryArbitrary, {
   selector: ({ id, type, date }) => (isExclusiveType(type) ? date : id),
 });
 
+/** Text as the note form saves it: trimmed, not empty, with LF line ends. */
+const noteTextArbitrary = fc
+  .string({ unit: 'grapheme' })
+  .map((text) => text.replaceAll('\r', '\n').trim())
+  .filter(Boolean);
+
 export const notesArbitrary = fc.uniqueArray(
-  fc.record({ date: dateArbitrary, text: fc.string({ minLength: 1, unit: 'grapheme' }) }),
+  fc.record({ date: dateArbitrary, text: noteTextArbitrary }),
   { selector: ({ date }) => date },
 );

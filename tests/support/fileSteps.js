@@ -5,8 +5,8 @@ export function stubPickedFile({ files }, content) {
   const bytes = Buffer.isBuffer(content) ? content : Buffer.from(JSON.stringify(content));
   const file = {
     size: bytes.length,
-    bytes: jest.fn(async () => Uint8Array.from(bytes)),
-    delete: jest.fn(),
+    readBytes: jest.fn(async () => Uint8Array.from(bytes)),
+    deleteCopy: jest.fn(),
   };
   files.pickFile.mockResolvedValueOnce(file);
   return file;

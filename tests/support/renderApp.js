@@ -19,6 +19,7 @@ function createTestServices(states) {
     storage: createMemoryStorage(serializeStates(states)),
     clock: createClock(),
     createId: randomUUID,
+    getRandom: () => 0,
     getRandomValues,
     chatApi: null,
     firstWeekday: 1,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { applyPollReply, MESSAGE_PAGE_SIZE, pruneMessages } from '../../domain/chat';
+import { applyPollReply, isSent, MESSAGE_PAGE_SIZE, pruneMessages } from '../../domain/chat';
 import { StoreError } from '../persistence';
 import { updateChat } from './updateChat';
 
@@ -16,6 +16,8 @@ export function createPoller({ stores, services, roomCode }) {
   let isInFlight = false;
   let failureCount = 0;
   let timeoutId;
+  // A device clock that was ahead can have expired messages that the server still holds.
+  let ignoresCursor = !stores.getStates().chat.messages.some(isSent);
 
   function removeExpiredMessages() {
     return updateChat(
@@ -29,12 +31,13 @@ export function createPoller({ stores, services, roomCode }) {
   /** Fetches and saves one page. Resolves to true if the page was full. */
   async function fetchPage() {
     const { cursor } = stores.getStates().chat;
-    const messages = await chatApi.listMessages(roomCode, cursor);
+    const messages = await chatApi.listMessages(roomCode, ignoresCursor ? null : cursor);
     await updateChat(stores, clock, ({ chat, settings }) => {
       // Leaving the room changes its code; leaving and joining it again resets the cursor.
       const isCurrent = settings?.chatRoomCode === roomCode && chat.cursor === cursor;
       return isCurrent && messages.length > 0 && applyPollReply(chat, messages);
     });
+    ignoresCursor = false;
     return messages.length === MESSAGE_PAGE_SIZE;
   }
 
