@@ -1,3 +1,5 @@
+import { MAX_DATE, MIN_DATE } from '../../src/domain/schemas';
+
 const INPUT_STYLE = { margin: 16, padding: 12, fontSize: 16 };
 
 function BrowserDatePicker({ value, onChange }) {
@@ -12,8 +14,8 @@ function BrowserDatePicker({ value, onChange }) {
       type="date"
       aria-label="Selected date"
       required
-      min="1900-01-01"
-      max="2100-12-31"
+      min={MIN_DATE}
+      max={MAX_DATE}
       defaultValue={value}
       onChange={handleChange}
       style={INPUT_STYLE}

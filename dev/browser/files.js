@@ -26,10 +26,10 @@ export const browserFiles = {
   async shareText(text) {
     downloadFile('shared.txt', text, 'text/plain');
   },
-  // The browser makes no copies of files, so `delete` and `clearCache` have nothing to remove.
+  // The browser makes no copies of files, so `deleteCopy` and `clearCache` have nothing to remove.
   async pickFile() {
     const file = await requestFile();
-    return file && { size: file.size, bytes: () => file.arrayBuffer(), delete() {} };
+    return file && { size: file.size, readBytes: () => file.arrayBuffer(), deleteCopy() {} };
   },
   async clearCache() {},
 };

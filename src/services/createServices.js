@@ -16,6 +16,7 @@ export function createServices({ apiUrl }) {
     storage: AsyncStorage,
     clock: createClock(),
     createId: randomUUID,
+    getRandom: Math.random,
     getRandomValues,
     firstWeekday: getFirstWeekday(),
     appearance,

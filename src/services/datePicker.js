@@ -1,9 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { getCalendarDate, parseCalendarDate } from '../domain/dates';
+import { MAX_DATE, MIN_DATE } from '../domain/schemas';
 
 const hasOwnDialog = Platform.OS === 'android';
 
@@ -26,11 +27,14 @@ function NativeDatePicker({ value, firstWeekday, onChange, onDismiss }) {
       mode="date"
       display={hasOwnDialog ? 'default' : 'inline'}
       value={parseCalendarDate(value)}
+      minimumDate={parseCalendarDate(MIN_DATE)}
+      maximumDate={parseCalendarDate(MAX_DATE)}
       firstDayOfWeek={firstWeekday}
       themeVariant={theme.dark ? 'dark' : 'light'}
       accentColor={theme.colors.primary}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
+      style={styles.picker}
     />
   );
 }
@@ -40,3 +44,7 @@ function NativeDatePicker({ value, firstWeekday, onChange, onDismiss }) {
  * and calls `onChange` once; otherwise it is an inline view that reports every selection.
  */
 export const datePicker = { hasOwnDialog, Picker: NativeDatePicker };
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

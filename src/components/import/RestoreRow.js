@@ -32,6 +32,7 @@ function RestoreSheet({ states, onClose }) {
   const currentStates = useInitialStates();
   const currentCounts = countRecords(currentStates);
   const isFirstRun = currentStates.settings === null;
+  const isDeviceEmpty = isFirstRun && Object.values(currentCounts).every((count) => count === 0);
   const { displayName, lastBackupOn } = states.settings;
 
   async function handleRestore() {
@@ -49,7 +50,7 @@ function RestoreSheet({ states, onClose }) {
       subtitle={joinCaption([displayName, lastBackupOn && formatDate(lastBackupOn)])}
       form={form}
       submitLabel={t('backup.confirm')}
-      summary={!isFirstRun && <Notice tone="warning" message={t('backup.replaces')} />}
+      summary={!isDeviceEmpty && <Notice tone="warning" message={t('backup.replaces')} />}
       onSave={handleRestore}
       onClose={onClose}
     >
@@ -59,7 +60,7 @@ function RestoreSheet({ states, onClose }) {
             key={name}
             label={t(`backup.records.${name}`)}
             value={
-              isFirstRun || count === currentCounts[name]
+              isDeviceEmpty || count === currentCounts[name]
                 ? formatNumber(count)
                 : t('backup.countChange', { backupCount: count, currentCount: currentCounts[name] })
             }

@@ -9,9 +9,9 @@ import { useAction } from '../useAction';
 async function readPickedFile(file) {
   try {
     assertImportSize(file.size);
-    return decodeFile(await file.bytes());
+    return decodeFile(await file.readBytes());
   } finally {
-    file.delete();
+    file.deleteCopy();
   }
 }
 

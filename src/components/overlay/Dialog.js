@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { layout } from '../../theme/layout';
@@ -7,11 +7,15 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 
+const MAX_HEIGHT_FRACTION = 0.85;
+
 /** A dialog that is open while it is mounted. `actions` is an array of Button props. */
 export function Dialog({ title, message, actions, onDismiss, children }) {
+  // On iOS, Paper would resolve a percentage against the dialog's own height.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
     <Overlay>
-      <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
         <ScrollView bounces={false} contentContainerStyle={[layout.column, styles.texts]}>
           <Text role="heading" variant="headlineSmall">
             {title}
@@ -30,7 +34,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', marginHorizontal: spacing.lg, borderRadius: radius.sheet },
+  dialog: { marginHorizontal: spacing.lg, borderRadius: radius.sheet },
   texts: { paddingHorizontal: spacing.xl },
   content: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
   actions: {

@@ -5,24 +5,27 @@ import { create } from 'zustand';
 
 import { layout } from '../../theme/layout';
 
-/** The ids of the mounted sheets and dialogs, topmost last. */
+/** The ids of the open sheets and dialogs, topmost last. */
 const useOverlayStack = create(() => ({ ids: [] }));
 
-export function isOverlayOpen() {
-  return useOverlayStack.getState().ids.length > 0;
+export function useIsOverlayOpen() {
+  return useOverlayStack(({ ids }) => ids.length > 0);
 }
 
 /** Renders above the app. Screen readers can reach only the topmost overlay. */
-export function Overlay({ children }) {
+export function Overlay({ isClosing, children }) {
   const overlayId = useId();
   const isCovered = useOverlayStack(({ ids }) => ids.slice(0, -1).includes(overlayId));
 
   useEffect(() => {
+    if (isClosing) {
+      return undefined;
+    }
     useOverlayStack.setState(({ ids }) => ({ ids: [...ids, overlayId] }));
     return () => {
       useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((id) => id !== overlayId) }));
     };
-  }, [overlayId]);
+  }, [overlayId, isClosing]);
 
   return (
     <Portal>
@@ -39,7 +42,7 @@ export function Overlay({ children }) {
 
 /** Hides `children` from screen readers while an overlay is open. */
 export function OverlayBackground({ children }) {
-  const isCovered = useOverlayStack(({ ids }) => ids.length > 0);
+  const isCovered = useIsOverlayOpen();
   return (
     <View aria-hidden={isCovered} collapsable={false} style={layout.fill}>
       {children}

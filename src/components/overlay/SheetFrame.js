@@ -1,17 +1,17 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStylesHook } from '../../theme/createStylesHook';
-import { motionMs, radius, spacing } from '../../theme/tokens';
+import { radius, spacing, TRANSITION_MS } from '../../theme/tokens';
 import { useDialogs } from './ChoiceDialogProvider';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
 import { SheetBackdrop, SheetFooter, SheetHeader } from './SheetParts';
 
-const ANIMATION_CONFIG = { duration: motionMs.slow };
+const ANIMATION_CONFIG = { duration: TRANSITION_MS };
 
 /**
  * A bottom sheet that opens on mount and calls `onClose` after its closing animation. `ref`
@@ -24,8 +24,10 @@ export function SheetFrame({ ref, isDirty, onClose, children, ...slots }) {
   const { confirmDiscard } = useDialogs();
   const bottomSheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isClosing, setIsClosing] = useState(false);
 
   function closeSheet() {
+    setIsClosing(true);
     Keyboard.dismiss();
     bottomSheetRef.current?.forceClose();
   }
@@ -38,9 +40,13 @@ export function SheetFrame({ ref, isDirty, onClose, children, ...slots }) {
 
   useImperativeHandle(ref, () => ({ close: closeSheet, requestClose }));
   useBackHandler(requestClose);
+  // The sheet avoids the keyboard only for its own inputs.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
-    <Overlay>
+    <Overlay isClosing={isClosing}>
       <SheetContext value={{ ...slots, requestClose, footerHeight, setFooterHeight }}>
         <BottomSheet
           ref={bottomSheetRef}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -8,9 +9,21 @@ import { FAB_CLEARANCE, floatingShadow, radius, spacing, TAB_BAR_HEIGHT } from '
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useIsOverlayOpen } from './Overlay';
+import { useIsToastRaised } from './toastClearance';
 
-function ToastContent({ tone, message, action, change }) {
+function ToastContent({ tone, message, action, change, position, setPosition }) {
   const styles = useStyles();
+  const isRaised = useIsToastRaised();
+  const isOverlayOpen = useIsOverlayOpen();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const requiredPosition = isOverlayOpen || isKeyboardVisible ? 'top' : 'bottom';
+
+  useEffect(() => {
+    if (position !== requiredPosition) {
+      setPosition(requiredPosition);
+    }
+  }, [position, requiredPosition, setPosition]);
 
   useEffect(() => change?.subscribeToExpiry(() => Toast.hide()), [change]);
 
@@ -20,7 +33,7 @@ function ToastContent({ tone, message, action, change }) {
   }
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isRaised && styles.raised]}>
       <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} tone={tone} />
       <Text style={[styles.message, !action && styles.messageWithoutAction]}>{message}</Text>
       {action && <Button mode="text" isCompact label={action.label} onPress={handleAction} />}
@@ -29,8 +42,8 @@ function ToastContent({ tone, message, action, change }) {
 }
 
 // The library keeps a hidden toast mounted, where a screen reader could still reach its button.
-function renderToast({ type, text1, props, isVisible }) {
-  return isVisible && <ToastContent tone={type} message={text1} {...props} />;
+function renderToast({ type, text1, props, position, isVisible }) {
+  return isVisible && <ToastContent tone={type} message={text1} position={position} {...props} />;
 }
 
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
@@ -41,7 +54,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + FAB_CLEARANCE}
+      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + spacing.md}
     />
   );
 }
@@ -59,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.elevation.level2,
     boxShadow: floatingShadow,
   },
+  raised: { marginBottom: FAB_CLEARANCE - spacing.md },
   message: { flexShrink: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
   messageWithoutAction: { paddingRight: spacing.lg },
 }));

@@ -4,27 +4,32 @@ import Toast from 'react-native-toast-message';
 
 import { t } from '../../i18n';
 import { getSaveErrorMessage } from '../getSaveErrorMessage';
-import { isOverlayOpen } from './Overlay';
 
 const MESSAGE_DURATION_MS = 2500;
 const ACTION_DURATION_MS = 8000;
 
 function presentToast(type, message, props = {}) {
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    type,
-    text1: message,
-    props,
-    position: isOverlayOpen() ? 'top' : 'bottom',
-    visibilityTime: props.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-  });
+  const hideTimeMs = Date.now() + (props.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+  function setPosition(position) {
+    Toast.show({
+      type,
+      text1: message,
+      props: { ...props, setPosition },
+      position,
+      visibilityTime: hideTimeMs - Date.now(),
+    });
+  }
+  setPosition('bottom');
 }
 
-/** Hides the toast on mount, so that its Undo cannot change the data from which a form started. */
+export function hideToast() {
+  Toast.hide();
+}
+
+/** Hides the toast on mount, so that its Undo cannot change data that the caller has copied. */
 export function useToastDismissal() {
-  useEffect(() => {
-    Toast.hide();
-  }, []);
+  useEffect(() => hideToast(), []);
 }
 
 export function showToast(message) {
