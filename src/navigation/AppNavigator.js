@@ -14,8 +14,8 @@ const TAB_OPTIONS = { headerShown: false };
 const STACK_OPTIONS = { headerShown: false, cardStyle: layout.fill };
 
 function renderStackScreens(screens) {
-  return Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
+  return Object.entries(screens).map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} />
   ));
 }
 

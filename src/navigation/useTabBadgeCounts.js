@@ -19,7 +19,10 @@ export function useTabBadgeCounts() {
       ...(isCommander && {
         vehicles: listVehicleOverviews(fleet, today).filter(({ status }) => status.needsAttention)
           .length,
-        equipment: items.filter(({ needsCheck, isFaulty }) => needsCheck || isFaulty).length,
+        // An item with a short interval is due soon even on the day of its check.
+        equipment: items.filter(
+          ({ needsCheck, lastCheck, isFaulty }) => isFaulty || (needsCheck && lastCheck !== today),
+        ).length,
       }),
     }),
     [today, isCommander, qualifications, fleet, items],
