@@ -28,6 +28,10 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
-  projects: [{ name: 'e2e', testDir: 'e2e/flows', use: DEVICES[390] }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'e2e/flows', use: DEVICES[390] },
+    { name: 'bench', testDir: 'e2e/bench', use: DEVICES[390], timeout: 1_200_000 },
+    ...screenshotProjects,
+  ],
   webServer: { command: `npx expo serve --port ${PREVIEW_PORT} dev/dist`, url: PREVIEW_URL },
 });

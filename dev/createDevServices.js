@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { createClock } from '../src/services/clock';
 import { createServices } from '../src/services/createServices';
 import { createBrowserServices, readPreviewOptions } from './browser/createBrowserServices';
 import { createDemoServices } from './createDemoServices';
@@ -15,6 +16,12 @@ function getDevApiUrl() {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? 8787}`;
 }
 
+/** Returns a running clock that starts at 09:00 local time on `date`. */
+function createClockAt(date) {
+  const offsetMs = new Date(`${date}T09:00`) - Date.now();
+  return createClock(() => new Date(Date.now() + offsetMs));
+}
+
 /** Returns the production services, with stand-ins for the browser and for demo mode. */
 export function createDevServices() {
   const options = {
@@ -22,9 +29,11 @@ export function createDevServices() {
     api: process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
     ...(isBrowser && readPreviewOptions()),
   };
+  const clock = options.today ? createClockAt(options.today) : createClock();
   return {
     ...createServices({ apiUrl: options.api }),
+    clock,
     ...(isBrowser && createBrowserServices()),
-    ...(options.demo !== undefined && createDemoServices(options)),
+    ...(options.demo !== undefined && createDemoServices(clock, options)),
   };
 }

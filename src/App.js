@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ChoiceDialogProvider } from './components/overlay/ChoiceDialogProvider';
 import { OverlayBackground } from './components/overlay/Overlay';
@@ -32,7 +33,9 @@ function InterfaceProviders({ children }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <ThemeProvider>{children}</ThemeProvider>
+          <DoubleTapGuard>
+            <ThemeProvider>{children}</ThemeProvider>
+          </DoubleTapGuard>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

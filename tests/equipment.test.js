@@ -41,14 +41,18 @@ function listItemNames() {
 }
 
 describe('register', () => {
-  test('Due soon includes overdue and never checked items, each labelled', async () => {
+  test('Due soon includes overdue and never checked items', async () => {
     await renderEquipmentList();
 
     await pressButton('Due soon 2');
 
     expect(listItemNames()).toEqual(['Cutter', 'Harness']);
-    expect(screen.getByText('Overdue by 3 days')).toBeOnTheScreen();
-    expect(screen.getByText('Needs a first check')).toBeOnTheScreen();
+  });
+
+  test.each(['Overdue by 3 days', 'Needs a first check'])('labels an item "%s"', async (text) => {
+    await renderEquipmentList();
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test('combines the condition filter with Due soon', async () => {
@@ -80,6 +84,15 @@ describe('register', () => {
     await pressButton('Undo');
 
     expect(getButton('Due soon 2')).toBeOnTheScreen();
+  });
+
+  test('confirms the check of a weekly item, which remains due soon', async () => {
+    await renderApp({ equipment: [createItem({ checkIntervalDays: 7 })] });
+    await openTab('Equipment');
+
+    await pressButton('Mark checked, Chainsaw');
+
+    expect(screen.getByText('Checked today')).toBeOnTheScreen();
   });
 
   test('moves the next check when the interval changes', async () => {
@@ -179,11 +192,21 @@ describe('with the vehicles', () => {
     ]);
   });
 
-  test('deleting a vehicle keeps its items at its call sign', async () => {
+  async function openDeleteDialog() {
     const services = await renderOnBoard('301-21');
     await pressButton('More options');
     await pressButton('Delete vehicle');
+    return services;
+  }
+
+  test('deleting a vehicle gives the number of items on board', async () => {
+    await openDeleteDialog();
+
     expect(screen.getByText(/The 1 item on board stays in the register/)).toBeOnTheScreen();
+  });
+
+  test('deleting a vehicle keeps its items at its call sign', async () => {
+    const services = await openDeleteDialog();
 
     await pressButton('Delete');
 

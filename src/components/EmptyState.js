@@ -6,7 +6,7 @@ import { radius, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Explains why there is no content. `children` are the buttons that lead on. */
+/** Explains why there is no content. `children` are its action buttons. */
 export function EmptyState({ icon, tone = 'primary', title, message, isCompact, children }) {
   const backgroundColor = useTheme().tones[tone].container;
   return (

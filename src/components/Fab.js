@@ -2,9 +2,11 @@ import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 
 import { radius, spacing } from '../theme/tokens';
+import { useToastClearance } from './overlay/toastClearance';
 
 /** The button that adds a record. It shows `label` as text only if `isExtended`. */
 export function Fab({ label, isExtended, onPress }) {
+  useToastClearance();
   return (
     <FAB
       icon="plus"

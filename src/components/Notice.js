@@ -21,7 +21,7 @@ export function Notice({ tone = 'primary', message, emphasis, children }) {
       <Icon name={ICONS[tone]} tone={tone} />
       <Text
         role={isError ? 'alert' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={[styles.message, !children && styles.messageWithoutAction]}
       >
         {message}

@@ -1,5 +1,5 @@
 import { t } from '../i18n';
 
-export function getSaveErrorMessage(error) {
-  return error.code === 'tooLarge' ? t('errors.storeFull') : t('errors.saveFailed');
+export function getSaveErrorMessage({ code }) {
+  return t([`errors.save.${code}`, 'errors.save.other']);
 }

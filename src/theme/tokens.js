@@ -1,6 +1,6 @@
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { badge: 8, cell: 10, field: 12, card: 16, sheet: 24, pill: 999 };
-export const motionMs = { fast: 100, normal: 150, slow: 250 };
+export const TRANSITION_MS = 250;
 export const iconSize = { xs: 12, sm: 16, md: 20, lg: 24, xl: 56 };
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 52;

@@ -121,6 +121,15 @@ describe('date range', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
+  test('says how many hours days off remove', async () => {
+    await renderApp();
+    await openEntryForm('24 March', 'Day off');
+
+    await pickDate('Until', '2025-03-28');
+
+    expect(screen.getByText('Takes 48 h off your hours.')).toBeOnTheScreen();
+  });
+
   test('says how many dates conflict', async () => {
     await enterSickLeaveOverLeave('2025-03-26');
 

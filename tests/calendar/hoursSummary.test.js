@@ -4,9 +4,11 @@ import { createSchedule, createSettings } from '../support/factories';
 import {
   fillField,
   getButton,
+  openTab,
   pressButton,
   queryButton,
   selectOption,
+  selectRadio,
 } from '../support/interactions';
 import { readStoredState, renderApp } from '../support/renderApp';
 
@@ -107,8 +109,11 @@ test('Reset restores the default norm', async () => {
 test('withdraws Undo of Reset at the next update', async () => {
   await openSummaryWithNorm(900);
   await pressButton('Reset to 1,032 h');
+  await openTab('My profile');
+  await pressButton('Settings');
+  expect(getButton('Undo')).toBeOnTheScreen();
 
-  await saveNorm('950');
+  await selectRadio('Light');
 
   expect(queryButton('Undo')).not.toBeOnTheScreen();
 });

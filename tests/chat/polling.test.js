@@ -101,19 +101,36 @@ test('receives a message that arrived just before an own one', async () => {
   expect(screen.getByText('Incoming')).toBeOnTheScreen();
 });
 
-test('lists a late message as the newest, with the time of writing', async () => {
-  const { rooms } = await renderRoom();
-  await sendMessage('Message on time');
+describe('a late message', () => {
+  async function receiveLateMessage() {
+    const { rooms } = await renderRoom();
+    await sendMessage('Message on time');
+    const sentAt = new Date('2025-03-12T06:41').toISOString();
+    rooms.postMessage(ROOM_CODE, createMessage({ body: 'Message delayed', sentAt }));
+    await advanceTime(3000);
+  }
 
-  rooms.postMessage(
-    ROOM_CODE,
-    createMessage({ body: 'Message delayed', sentAt: new Date('2025-03-12T06:41').toISOString() }),
-  );
-  await advanceTime(3000);
+  test('is listed as the newest', async () => {
+    await receiveLateMessage();
 
-  // The list is inverted, so the first element is at the bottom.
-  expect(screen.getAllByText(/^Message/)[0]).toHaveTextContent('Message delayed');
-  expect(screen.getByText('Zielińska · 12 Mar, 06:41')).toBeOnTheScreen();
+    // The list is inverted, so the first element is at the bottom.
+    expect(screen.getAllByText(/^Message/)[0]).toHaveTextContent('Message delayed');
+  });
+
+  test('shows when it was written', async () => {
+    await receiveLateMessage();
+
+    expect(screen.getByText('Zielińska · 12 Mar, 06:41')).toBeOnTheScreen();
+  });
+});
+
+test('fetches from the start when the cache is empty but has a cursor', async () => {
+  const server = createFakeChatServer({ getNow: () => new Date('2025-03-12T18:00') });
+  const { data } = server.rooms.postMessage(ROOM_CODE, createMessage({ body: 'Refetched' }));
+
+  await renderRoom({ server, chat: { cursor: data.receivedAt, messages: [] } });
+
+  expect(screen.getByText('Refetched')).toBeOnTheScreen();
 });
 
 test('separates messages by day', async () => {

@@ -2,23 +2,30 @@ import { screen } from '@testing-library/react-native';
 
 import { createDemoStates } from '../../dev/sampleData/createDemoStates';
 import backupV1 from '../fixtures/backup-v1.json';
-import { createSettings } from '../support/factories';
+import { createSchedule, createSettings } from '../support/factories';
 import { getSharedJson, stubPickedFile } from '../support/fileSteps';
 import { getButton, pressButton } from '../support/interactions';
 import { renderSettings } from '../support/profileSteps';
-import { readStoredState, renderNewInstall } from '../support/renderApp';
+import { readStoredState, renderApp, renderNewInstall } from '../support/renderApp';
 
 async function previewRestore(services) {
   stubPickedFile(services, backupV1);
   await pressButton('Restore a backup');
 }
 
-test('shares a backup and shows its date', async () => {
+test('shares a backup', async () => {
   const services = await renderSettings();
 
   await pressButton('Back up everything');
 
   expect(getSharedJson(services).format).toBe('watchroom-backup');
+});
+
+test('shows the date of the last backup', async () => {
+  await renderSettings();
+
+  await pressButton('Back up everything');
+
   expect(getButton('Last backup 13 Mar 2025')).toBeOnTheScreen();
 });
 
@@ -70,4 +77,10 @@ test('puts the old data back when a write is rejected', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Could not save/);
   expect(services.storage.getValues()).toEqual(expectedValues);
+});
+
+test('warns on the first run if records remain from before a settings reset', async () => {
+  await previewRestore(await renderApp({ settings: null, schedule: createSchedule([{}]) }));
+
+  expect(screen.getByText(/^This replaces everything/)).toBeOnTheScreen();
 });

@@ -31,26 +31,44 @@ describe('export', () => {
     expect(getButton('Share file')).toBeDisabled();
   });
 
-  test('shares a dated crew file without sick leave', async () => {
+  async function exportForCrew() {
     const services = await renderApp({ schedule });
     await selectMenuItem('Export schedule');
-
     await selectRadio('The crew');
     await pressButton('Share file');
+    return services;
+  }
 
-    expect(services.files.shareJson.mock.lastCall[0].fileName).toBe(
-      'watchroom-schedule-2025-03-13.json',
-    );
+  test("names the file with today's date", async () => {
+    const { files } = await exportForCrew();
+
+    expect(files.shareJson.mock.lastCall[0].fileName).toBe('watchroom-schedule-2025-03-13.json');
+  });
+
+  test('omits sick leave from a crew file', async () => {
+    const services = await exportForCrew();
+
     expect(getSharedJson(services)).toMatchObject({ scope: 'crew', entries: [{ type: 'drill' }] });
   });
 });
 
 describe('preview', () => {
-  test('shows the date range and the effect of each choice, with Merge selected', async () => {
+  test('shows the date range', async () => {
     await previewImport();
 
     expect(screen.getByText('6 Jan – 13 Mar 2025')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: /^Merge, Adds 1 entry and updates 0/ })).toBeChecked();
+  });
+
+  test('preselects Merge', async () => {
+    await previewImport();
+
+    expect(screen.getByRole('radio', { name: 'Merge' })).toBeChecked();
+  });
+
+  test('says what each choice does', async () => {
+    await previewImport();
+
+    expect(screen.getByText('Adds 1 entry. Keeps the rest.')).toBeOnTheScreen();
     expect(screen.getByText('Removes your 2 entries, then adds 2 entries.')).toBeOnTheScreen();
   });
 
@@ -66,7 +84,8 @@ describe('preview', () => {
   test('offers no Replace for a crew file', async () => {
     await previewImport({ scope: 'crew' });
 
-    expect(screen.getAllByRole('radio')).toEqual([screen.getByRole('radio', { name: 'Merge' })]);
+    expect(screen.getByText('Shared with the crew')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Replace' })).not.toBeOnTheScreen();
   });
 
   test("refuses an import that exceeds the store's size limit", async () => {
@@ -128,13 +147,13 @@ describe('picked file', () => {
     await selectMenuItem('Import schedule');
 
     expect(screen.getByText(/^It is larger than 10 MB/)).toBeOnTheScreen();
-    expect(file.bytes).not.toHaveBeenCalled();
+    expect(file.readBytes).not.toHaveBeenCalled();
   });
 
   test('the copy is deleted after it is read', async () => {
     const { file } = await previewImport();
 
-    expect(file.delete).toHaveBeenCalledTimes(1);
+    expect(file.deleteCopy).toHaveBeenCalledTimes(1);
   });
 
   test('cancelling the picker returns to the calendar without a message', async () => {

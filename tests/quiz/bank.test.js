@@ -98,16 +98,24 @@ test('deletes a question with Undo', async () => {
   expect(getButton('How many?')).toBeOnTheScreen();
 });
 
-test('deleting a category removes its questions and keeps its results', async () => {
+describe('deleting a category', () => {
   const testResults = [createResult()];
-  const services = await renderTests({ questions, testResults });
-  await pressButton('First aid 1');
 
-  await pressButton('Delete category');
-  await pressButton('Delete');
+  async function deleteFirstAid() {
+    const services = await renderTests({ questions, testResults });
+    await pressButton('First aid 1');
+    await pressButton('Delete category');
+    await pressButton('Delete');
+    return services;
+  }
 
-  expect(readStoredState(services, 'questions')).toEqual([questions[1]]);
-  expect(readStoredState(services, 'testResults')).toEqual(testResults);
+  test('removes its questions', async () => {
+    expect(readStoredState(await deleteFirstAid(), 'questions')).toEqual([questions[1]]);
+  });
+
+  test('keeps its results', async () => {
+    expect(readStoredState(await deleteFirstAid(), 'testResults')).toEqual(testResults);
+  });
 });
 
 test('exports the bank', async () => {

@@ -188,7 +188,7 @@ describe('an inspection', () => {
     await pressButton('Report fault');
     await pressButton('Save fault');
 
-    expect(getButton('Resolve, Worn brakes')).toBeOnTheScreen();
+    expect(getButton('Resolve, Service failed. Worn brakes')).toBeOnTheScreen();
   });
 
   test('offers a retest once its fault is reported', async () => {

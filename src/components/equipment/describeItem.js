@@ -1,3 +1,4 @@
+import { CONDITIONS } from '../../domain/equipment';
 import { t } from '../../i18n';
 import { formatDate, joinCaption } from '../../i18n/format';
 import { describeDeadline, DUE_STATUS_TONES } from '../describeDeadline';
@@ -8,8 +9,17 @@ export const CHECK_STATUS_TONES = {
   noInterval: 'muted',
 };
 
+export const CONDITION_OPTIONS = CONDITIONS.map((value) => ({
+  value,
+  label: t(`equipment.conditions.${value}`),
+}));
+
 export function describeLocation({ callSign, location }) {
   return joinCaption([callSign, location]);
+}
+
+export function getItemSearchFields(item) {
+  return [item.name, item.serial, describeLocation(item)];
 }
 
 export function describeCheck({ checkStatus, nextCheck, lastCheck }, today) {

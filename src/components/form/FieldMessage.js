@@ -12,7 +12,7 @@ export function FieldMessage({ error, hint }) {
   return (
     <Text
       role={error ? 'alert' : undefined}
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="bodySmall"
       tone={error ? 'error' : 'muted'}
       style={styles.message}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { getSaveErrorMessage } from '../getSaveErrorMessage';
 import { showInvalidFormToast } from '../overlay/toasts';
@@ -22,7 +23,9 @@ export function useFormSubmit(form, { confirmSave, onSave, onSaved, failureMessa
       setIsSaved(true);
       onSaved?.(result);
     } catch (error) {
-      setErrorMessage(failureMessage ?? getSaveErrorMessage(error));
+      const message = failureMessage ?? getSaveErrorMessage(error);
+      setErrorMessage(message);
+      AccessibilityInfo.announceForAccessibility(message);
     }
   }, showInvalidFormToast);
 

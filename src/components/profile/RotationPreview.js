@@ -51,7 +51,7 @@ export function RotationPreview({ settings }) {
   return (
     <Card>
       <Text variant="titleMedium">{t('profileFields.previewTitle')}</Text>
-      <Text tone="muted" aria-live="polite">
+      <Text tone="muted" accessibilityLiveRegion="polite">
         {t('profileFields.previewDuties', { dates: formatList(dutyDates) })}
       </Text>
       <View style={styles.days}>

@@ -19,7 +19,8 @@ import { listDayBadges } from './dayBadges';
 export function DayRow({ day, onSelect }) {
   const styles = useStyles();
   const isToday = useToday() === day.date;
-  const { backgroundColor, textTone } = getDayColors(useTheme(), day);
+  const theme = useTheme();
+  const { backgroundColor, textTone } = getDayColors(theme, day);
   const badges = listDayBadges(day);
   const hasDayDuty = getDutyStatus(day) === 'dayDuty';
   const offShiftTitle = hasDayDuty ? t('entryTypes.dayDuty') : t('calendar.offDuty');
@@ -30,7 +31,15 @@ export function DayRow({ day, onSelect }) {
       onPress={() => onSelect(day.date)}
       style={[layout.row, styles.row, isToday && styles.today]}
     >
-      <View style={[layout.center, styles.date, { backgroundColor }]}>
+      <View
+        style={[
+          layout.center,
+          styles.date,
+          { backgroundColor },
+          day.isOwnShift &&
+            !day.isOnDuty && { borderWidth: 1.5, borderColor: theme.tones[day.shift].color },
+        ]}
+      >
         <Text variant="bodyTiny" tone={textTone}>
           {formatDate(day.date, 'weekday')}
         </Text>

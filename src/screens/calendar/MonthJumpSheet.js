@@ -30,7 +30,7 @@ export function MonthJumpSheet({ selectedMonthKey, onSelect, onClose }) {
           label={t('calendar.previous.year')}
           onPress={() => setYear(year - 1)}
         />
-        <Text variant="titleLarge" aria-live="polite" isTabular>
+        <Text variant="titleLarge" accessibilityLiveRegion="polite" isTabular>
           {year}
         </Text>
         <IconButton

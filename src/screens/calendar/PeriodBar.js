@@ -36,7 +36,7 @@ export function PeriodBar({ period, visibleDate, onPage, onJump, onToday }) {
       >
         <Text
           variant="titleLarge"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
           style={layout.shrink}
         >

@@ -2,7 +2,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { layout } from '../../theme/layout';
-import { motionMs } from '../../theme/tokens';
+import { TRANSITION_MS } from '../../theme/tokens';
 
 const ACTIVATION_DISTANCE = 16;
 const PAGING_DISTANCE = 48;
@@ -28,7 +28,7 @@ export function SwipePager({ onPage, children }) {
         // The new page enters from the opposite side.
         offsetX.set(-translationX);
       }
-      offsetX.set(withTiming(0, { duration: motionMs.slow }));
+      offsetX.set(withTiming(0, { duration: TRANSITION_MS }));
     });
 
   return (

@@ -4,6 +4,7 @@ import { IconButton, useTheme } from 'react-native-paper';
 
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { createTextSchema } from '../../components/form/fieldSchemas';
+import { useToastClearance } from '../../components/overlay/toastClearance';
 import { useAction } from '../../components/useAction';
 import { MAX_MESSAGE_LENGTH } from '../../domain/chat';
 import { t } from '../../i18n';
@@ -24,6 +25,7 @@ export function Composer({ onSend }) {
     // Keeps what was typed while the message was being saved.
     setText((currentText) => currentText.replace(text, ''));
   });
+  useToastClearance();
 
   return (
     <View style={styles.container}>

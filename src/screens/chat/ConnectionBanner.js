@@ -17,7 +17,7 @@ export function ConnectionBanner({ status }) {
   return (
     <View style={[layout.compactRow, styles.banner]}>
       <Icon name={STATUS_ICONS[status]} tone="warning" />
-      <Text role="alert" aria-live="polite" tone="warning" style={layout.fill}>
+      <Text role="alert" accessibilityLiveRegion="polite" tone="warning" style={layout.fill}>
         {t(`chat.banners.${status}`)}
       </Text>
     </View>

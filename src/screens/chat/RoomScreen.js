@@ -44,7 +44,7 @@ function LeaveButton({ messages }) {
   return <Button mode="contained-tonal" isCompact label={t('chat.leave')} onPress={handleLeave} />;
 }
 
-function EmptyRoom({ status, code, onShare }) {
+function EmptyRoom({ status, formattedCode, onShare }) {
   if (status === 'connecting') {
     return <ActivityIndicator aria-label={t('chat.loading')} style={layout.fill} />;
   }
@@ -53,7 +53,7 @@ function EmptyRoom({ status, code, onShare }) {
       <EmptyState
         icon="forum"
         title={t('chat.emptyTitle')}
-        message={t('chat.emptyMessage', { code })}
+        message={t('chat.emptyMessage', { formattedCode })}
       >
         <Button
           mode="contained-tonal"
@@ -71,9 +71,9 @@ export function RoomScreen({ roomCode }) {
   const { messages } = useStoreState('chat');
   const { outbox, status } = useRoomConnection(roomCode);
   const listRef = useRef(null);
-  const code = formatRoomCode(roomCode);
+  const formattedCode = formatRoomCode(roomCode);
   const [handleShare, isSharing] = useAction(
-    () => files.shareText(t('chat.invitation', { code })),
+    () => files.shareText(t('chat.invitation', { formattedCode })),
     t('errors.shareFailed'),
   );
 
@@ -85,7 +85,7 @@ export function RoomScreen({ roomCode }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen>
-        <Header title={t('tabs.chat')} subtitle={t('chat.room', { code })}>
+        <Header title={t('tabs.chat')} subtitle={t('chat.room', { formattedCode })}>
           <IconButton
             icon="share-variant-outline"
             label={t('chat.shareCode')}
@@ -100,7 +100,7 @@ export function RoomScreen({ roomCode }) {
         {messages.length > 0 ? (
           <MessageList ref={listRef} messages={messages} outbox={outbox} />
         ) : (
-          <EmptyRoom status={status} code={code} onShare={handleShare} />
+          <EmptyRoom status={status} formattedCode={formattedCode} onShare={handleShare} />
         )}
         <Composer onSend={handleSend} />
       </Screen>

@@ -1,29 +1,25 @@
 import { useMemo, useState } from 'react';
 
 import { Chip } from '../../components/Chip';
-import { describeLocation } from '../../components/equipment/describeItem';
+import { CONDITION_OPTIONS, getItemSearchFields } from '../../components/equipment/describeItem';
 import { FilterBar } from '../../components/FilterBar';
 import { OptionPicker } from '../../components/form/OptionPicker';
 import { GroupedList } from '../../components/GroupedList';
 import { NoMatchState } from '../../components/NoMatchState';
-import { CONDITIONS, sortItemOverviews } from '../../domain/equipment';
+import { sortItemOverviews } from '../../domain/equipment';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import { EquipmentListItem } from './EquipmentListItem';
 
 const ANY_CONDITION = 'any';
-const CONDITION_OPTIONS = [ANY_CONDITION, ...CONDITIONS].map((value) => ({
-  value,
-  label: t(`equipment.conditions.${value}`),
-}));
-
-function getSearchFields(item) {
-  return [item.name, item.serial, describeLocation(item)];
-}
+const FILTER_OPTIONS = [
+  { value: ANY_CONDITION, label: t('equipment.conditions.any') },
+  ...CONDITION_OPTIONS,
+];
 
 export function EquipmentList({ items }) {
   const sortedItems = useMemo(() => sortItemOverviews(items), [items]);
-  const { query, setQuery, matches } = useSearch(sortedItems, getSearchFields);
+  const { query, setQuery, matches } = useSearch(sortedItems, getItemSearchFields);
   const [isDueOnly, setIsDueOnly] = useState(false);
   const [condition, setCondition] = useState(ANY_CONDITION);
   const hasCondition = condition !== ANY_CONDITION;
@@ -73,7 +69,7 @@ export function EquipmentList({ items }) {
           />
           <OptionPicker
             label={t('equipment.condition')}
-            options={CONDITION_OPTIONS}
+            options={FILTER_OPTIONS}
             value={condition}
             onChange={setCondition}
             renderAnchor={(openPicker) => (

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import {
   CHECK_STATUS_TONES,
@@ -55,15 +56,19 @@ export const EquipmentListItem = memo(function EquipmentListItemContent({ item }
         <ItemRow item={item} subtitle={describeLocation(item)} />
         <View style={[layout.row, styles.checkLine]}>
           <CheckProgress item={item} />
-          <Button
-            mode="contained-tonal"
-            isCompact
-            icon="check"
-            label={t('equipment.markChecked')}
-            accessibilityLabel={checkLabel}
-            isBusy={isChecking}
-            onPress={handleCheck}
-          />
+          {item.lastCheck === today ? (
+            <Badge icon="check" tone="success" label={t('equipment.checkedToday')} />
+          ) : (
+            <Button
+              mode="contained-tonal"
+              isCompact
+              icon="check"
+              label={t('equipment.markChecked')}
+              accessibilityLabel={checkLabel}
+              isBusy={isChecking}
+              onPress={handleCheck}
+            />
+          )}
         </View>
       </>
     );

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { CONDITION_OPTIONS } from '../../components/equipment/describeItem';
 import {
   CheckIntervalField,
   itemFieldSchemas,
@@ -14,7 +15,7 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Notice } from '../../components/Notice';
 import { showUndoToast } from '../../components/overlay/toasts';
 import { findRecord } from '../../domain/collections';
-import { CONDITIONS, DEFAULT_ITEM_FIELDS, getNextCheck } from '../../domain/equipment';
+import { DEFAULT_ITEM_FIELDS, getNextCheck } from '../../domain/equipment';
 import { deleteItem, saveItem } from '../../domain/equipmentMoves';
 import { compareNaturally } from '../../domain/text';
 import { useCreateLog } from '../../hooks/useCreateLog';
@@ -25,11 +26,6 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 import { createItemFormSchema, getItemFormValues } from './itemForm';
 import { LocationFields } from './LocationFields';
-
-const CONDITION_OPTIONS = CONDITIONS.map((value) => ({
-  value,
-  label: t(`equipment.conditions.${value}`),
-}));
 
 function NextCheckNotice({ control }) {
   const [lastCheck, intervalText] = useWatch({ control, name: ['lastCheck', 'checkIntervalDays'] });

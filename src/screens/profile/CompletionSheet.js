@@ -19,7 +19,6 @@ export function CompletionSheet({ qualification, onClose }) {
     completedOn: today,
     expiresOn: proposeExpiry(qualification, today),
   });
-  const isPlanned = getQualificationStatus(qualification, today) === 'planned';
 
   function handleCompletionChange(date, previousDate) {
     const hasProposedExpiry =
@@ -31,7 +30,9 @@ export function CompletionSheet({ qualification, onClose }) {
 
   return (
     <FormSheet
-      title={isPlanned ? t('qualifications.markCompleted') : t('qualifications.renew')}
+      title={t('qualifications.complete', {
+        context: getQualificationStatus(qualification, today),
+      })}
       subtitle={qualification.name}
       form={form}
       onSave={(dates) => saveQualification(completeQualification(qualification, dates))}

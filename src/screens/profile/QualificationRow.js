@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
+import { getDayOffset } from '../../domain/dates';
 import {
-  getDaysLeft,
   getQualificationStatus,
+  getStatusDate,
   hasPendingPlan,
   needsRenewal,
 } from '../../domain/qualifications';
@@ -31,17 +32,13 @@ const CATEGORY_ICONS = {
   other: 'certificate',
 };
 
-function describeDate({ expiresOn, plannedOn }, status) {
-  const date = status === 'planned' ? plannedOn : expiresOn;
+function describeDate(date, status) {
   return date
     ? t(`qualifications.dates.${status}`, { date: formatDate(date) })
     : t('qualifications.noExpiry');
 }
 
 function describeDaysLeft(count, status) {
-  if (count === Infinity) {
-    return null;
-  }
   if (count < 0) {
     return t('qualifications.daysAgo', { count: -count });
   }
@@ -56,11 +53,11 @@ export function QualificationRow({ qualification, onComplete, onPlan }) {
   const { id, name, category, plannedOn } = qualification;
   const status = getQualificationStatus(qualification, today);
   const tone = STATUS_TONES[status];
-  const isUrgent = needsRenewal(qualification, today);
-  const isBooked = hasPendingPlan(qualification);
-  const daysLeft = describeDaysLeft(getDaysLeft(qualification, today), status);
-  const completeLabel =
-    status === 'planned' ? t('qualifications.markCompleted') : t('qualifications.renew');
+  const isRenewalDue = needsRenewal(qualification, today);
+  const isPlanPending = hasPendingPlan(qualification);
+  const date = getStatusDate(qualification, today);
+  const daysLeft = date && describeDaysLeft(getDayOffset(today, date), status);
+  const completeLabel = t('qualifications.complete', { context: status });
   const getLabelProps = (label) => ({ label, accessibilityLabel: joinLabel([label, name]) });
 
   return (
@@ -70,18 +67,18 @@ export function QualificationRow({ qualification, onComplete, onPlan }) {
         tone={tone}
         title={name}
         subtitle={joinLines([
-          joinCaption([describeDate(qualification, status), !isUrgent && daysLeft]),
-          isBooked &&
+          joinCaption([describeDate(date, status), !isRenewalDue && daysLeft]),
+          isPlanPending &&
             status !== 'planned' &&
             t('qualifications.renewalPlanned', { date: formatDate(plannedOn) }),
         ])}
-        badge={isUrgent ? { label: daysLeft, tone } : undefined}
+        badge={isRenewalDue ? { label: daysLeft, tone } : undefined}
         maxLineCount={4}
         onPress={() => navigation.navigate('QualificationForm', { qualificationId: id })}
       />
-      {(isUrgent || isBooked) && (
+      {(isRenewalDue || isPlanPending) && (
         <View style={[layout.wrap, styles.actions]}>
-          {!isBooked && (
+          {!isPlanPending && (
             <Button
               mode="text"
               isCompact

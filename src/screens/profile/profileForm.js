@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addFieldRules } from '../../components/form/fieldSchemas';
 import { identitySchema, rotationSchema } from '../../components/profile/profileSchema';
 import { calendarDateSchema } from '../../domain/schemas';
-import { addTransfer, listTransfers } from '../../domain/transfers';
+import { addTransfer, correctOwnShift, listTransfers } from '../../domain/transfers';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 
@@ -34,5 +34,5 @@ export function applyProfileValues(settings, values) {
   const { ownShift, shiftChangeKind, transferDate, ...profile } = values;
   return isTransfer(settings, values)
     ? addTransfer({ ...settings, ...profile }, { toShift: ownShift, startDate: transferDate })
-    : { ...settings, ...profile, ownShift };
+    : correctOwnShift({ ...settings, ...profile }, ownShift);
 }

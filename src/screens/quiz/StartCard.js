@@ -31,6 +31,7 @@ export function StartCard({ questions }) {
       </View>
       <Button
         icon="play"
+        isCompact
         label={t('quiz.start')}
         theme={summaryCardButtonTheme}
         disabled={missingCount > 0}

@@ -3,12 +3,12 @@ import { t } from '../../i18n';
 const GOOD_SCORE = 0.8;
 const WEAK_SCORE = 0.6;
 
-export const CORRECT_VERDICT = {
+export const CORRECT_FEEDBACK = {
   tone: 'success',
   icon: 'check-circle',
   label: t('quiz.correctOption'),
 };
-export const WRONG_VERDICT = { tone: 'error', icon: 'close-circle', label: t('quiz.wrongOption') };
+export const WRONG_FEEDBACK = { tone: 'error', icon: 'close-circle', label: t('quiz.wrongOption') };
 
 export function getOptionLetter(index) {
   return 'ABCDEF'[index];

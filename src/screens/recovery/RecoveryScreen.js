@@ -21,7 +21,7 @@ export function RecoveryScreen({ storeName }) {
   const { requestConfirmation } = useDialogs();
   const today = useToday();
   const errorCode = useStore(stores.loadStatus, (statuses) => statuses[storeName]);
-  const part = t(`recovery.parts.${storeName}`);
+  const storeLabel = t(`recovery.parts.${storeName}`);
 
   const [handleReload, isReloading] = useAction(async () => {
     await stores.load();
@@ -41,8 +41,8 @@ export function RecoveryScreen({ storeName }) {
 
   const [handleReset] = useAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: t('recovery.resetTitle', { part }),
-      message: t('recovery.resetMessage', { part }),
+      title: t('recovery.resetTitle', { storeLabel }),
+      message: t('recovery.resetMessage', { storeLabel }),
       confirmLabel: t('recovery.resetConfirm'),
       isDestructive: true,
     });
@@ -57,7 +57,7 @@ export function RecoveryScreen({ storeName }) {
         <EmptyState
           icon="database-alert-outline"
           tone="warning"
-          title={t('recovery.title', { part })}
+          title={t('recovery.title', { storeLabel })}
           message={t(`recovery.causes.${errorCode}`)}
         />
       </ScrollView>

@@ -16,10 +16,12 @@ export function BackupRow() {
 
   const [handleBackup, isBackingUp] = useAction(async () => {
     const states = stores.getStates();
-    await shareJson(
-      'backup',
-      createBackup({ ...states, settings: setBackupDate(states.settings) }, clock.getTimestamp()),
+    const backup = createBackup(
+      { ...states, settings: setBackupDate(states.settings) },
+      clock.getTimestamp(),
     );
+    // Indentation could take the backup of full stores past the import size limit.
+    await shareJson('backup', backup, '');
     await stores.update('settings', setBackupDate);
   }, t('errors.shareFailed'));
 

@@ -12,6 +12,7 @@ import { useToday } from '../../../hooks/useToday';
 import { t } from '../../../i18n';
 import { formatCompactDate } from '../../../i18n/format';
 import { formatHoursInput } from './entryForm';
+import { PlanOptions } from './PlanSummary';
 
 const TYPE_OPTIONS = ENTRY_TYPES.map((type) => ({
   value: type,
@@ -25,7 +26,7 @@ const REPEAT_OPTIONS = ['0', '1', '2', '3', '4'].map((value) => ({
   label: t(`entry.shiftIntervals.${value}`),
 }));
 
-export function EntryFields({ form, allowsRange }) {
+export function EntryFields({ form, allowsRange, planDraft }) {
   const { control } = form;
   const today = useToday();
   const { field: typeField } = useController({ control, name: 'type' });
@@ -68,6 +69,7 @@ export function EntryFields({ form, allowsRange }) {
           />
         )}
       </FieldRow>
+      <PlanOptions control={control} planDraft={planDraft} />
       {isRangeDraft({ startDate, endDate }) && (
         <SelectField
           control={control}

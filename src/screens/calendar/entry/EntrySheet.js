@@ -7,7 +7,7 @@ import { useInitialStates, useStores } from '../../../hooks/useStores';
 import { t } from '../../../i18n';
 import { EntryFields } from './EntryFields';
 import { createEntryFormSchema, getEntryFormValues } from './entryForm';
-import { PlanOptions, PlanSummary } from './PlanSummary';
+import { PlanSummary } from './PlanSummary';
 import { useDeleteEntry } from './useDeleteEntry';
 
 /** Adds entries starting on `day`, or edits `editedEntry`. */
@@ -41,8 +41,7 @@ export function EntrySheet({ day, editedEntry, onClose }) {
       onDelete={editedEntry && (() => deleteEntry(editedEntry))}
       onClose={onClose}
     >
-      <EntryFields form={form} allowsRange={!editedEntry} />
-      <PlanOptions control={form.control} planDraft={planDraft} />
+      <EntryFields form={form} allowsRange={!editedEntry} planDraft={planDraft} />
     </FormSheet>
   );
 }

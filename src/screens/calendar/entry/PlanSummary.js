@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { isRangeDraft } from '../../../domain/entryPlan';
 import { isEventType, isExclusiveType } from '../../../domain/entryTypes';
 import { t } from '../../../i18n';
-import { formatHours } from '../../../i18n/format';
+import { formatHours, joinSentences } from '../../../i18n/format';
 import { createDraft, getEmptyPlanError, getEndDateError, getHoursError } from './entryForm';
 
 /** Returns the current draft and its plan. `plan` is null while the date range is invalid. */
@@ -31,6 +31,15 @@ function describeDates(draft, { days, ownShiftCount }) {
     : t('entry.plan.days', { count: days.length });
 }
 
+function describeHours({ type }, { countedHours, cancelledHours }) {
+  if (isEventType(type)) {
+    return t('entry.plan.notCounted');
+  }
+  return cancelledHours > 0
+    ? t('entry.plan.cancels', { hours: formatHours(cancelledHours) })
+    : t('entry.plan.counts', { hours: formatHours(countedHours) });
+}
+
 /** Says what the form will count, or why it cannot be saved. */
 export function PlanSummary({ control, planDraft }) {
   const { draft, plan, hasValidHours } = useEntryPlan(control, planDraft);
@@ -41,13 +50,13 @@ export function PlanSummary({ control, planDraft }) {
   if (errorMessage) {
     return <Notice tone="error" message={errorMessage} />;
   }
-  const countedText = isEventType(draft.type)
-    ? t('entry.plan.notCounted')
-    : t('entry.plan.counts', { hours: formatHours(plan.countedHours) });
   return (
     <Notice
-      message={describeDates(draft, plan)}
-      emphasis={hasValidHours ? countedText : t('entry.plan.enterHours')}
+      message={joinSentences([
+        describeDates(draft, plan),
+        plan.skippedCount > 0 && t('entry.plan.skipped', { count: plan.skippedCount }),
+      ])}
+      emphasis={hasValidHours ? describeHours(draft, plan) : t('entry.plan.enterHours')}
     />
   );
 }

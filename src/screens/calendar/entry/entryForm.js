@@ -56,7 +56,9 @@ export function getEmptyPlanError(draft, { days, conflictingEntries }) {
     return null;
   }
   if (conflictingEntries.length === 0) {
-    return draft.type === 'dayDuty' ? t('entry.noWeekdays') : t('entry.noShifts');
+    return draft.shiftInterval > 0
+      ? t('entry.noShifts', { context: draft.type })
+      : t('entry.noWeekdays');
   }
   return isRangeDraft(draft)
     ? t('entry.allDatesConflict')

@@ -28,7 +28,11 @@ export function useDeleteEntry() {
           label: t('entry.deleteAll', { entryCount: seriesEntries.length }),
           tone: 'error',
         },
-        { value: [entry], label: t('entry.deleteThisDay'), tone: 'error' },
+        {
+          value: [entry],
+          label: dates[0] === dates.at(-1) ? t('entry.deleteThisEntry') : t('entry.deleteThisDay'),
+          tone: 'error',
+        },
       ],
     });
   }

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { RadioField } from '../../../components/form/RadioField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { ImportSheet } from '../../../components/import/ImportSheet';
+import { Notice } from '../../../components/Notice';
 import { showUndoToast } from '../../../components/overlay/toasts';
 import { getShiftForDate } from '../../../domain/rotation';
 import {
@@ -23,11 +24,9 @@ function describeDateRange({ entries, notes }) {
 }
 
 function describeMerge({ addedCount, updatedCount, changedNoteCount }) {
-  if (addedCount + updatedCount + changedNoteCount === 0) {
-    return t('import.noChange');
-  }
   return joinSentences([
-    t('scheduleFile.mergeEntries', { count: addedCount, updatedCount }),
+    t('scheduleFile.mergeEntries', { count: addedCount }),
+    updatedCount > 0 && t('scheduleFile.updatesEntries', { count: updatedCount }),
     changedNoteCount > 0 && t('scheduleFile.mergeNotes', { count: changedNoteCount }),
     t('import.keepsRest'),
   ]);
@@ -105,11 +104,11 @@ export function ScheduleImportSheet({ file, onClose }) {
       onSave={handleImport}
       onClose={onClose}
     >
-      <RadioField
-        control={control}
-        name="mode"
-        options={file.scope === 'crew' ? [mergeOption] : [mergeOption, replaceOption]}
-      />
+      {file.scope === 'crew' ? (
+        <Notice message={mergeOption.description} />
+      ) : (
+        <RadioField control={control} name="mode" options={[mergeOption, replaceOption]} />
+      )}
       <AdoptionSwitch control={control} settings={settings} adoptableSettings={adoptableSettings} />
     </ImportSheet>
   );

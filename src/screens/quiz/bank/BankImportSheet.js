@@ -13,9 +13,8 @@ import { joinSentences } from '../../../i18n/format';
 
 function describeMerge({ addedCount, updatedCount, duplicateCount }) {
   return joinSentences([
-    addedCount + updatedCount === 0
-      ? t('import.noChange')
-      : t('bank.mergeEffect', { count: addedCount, updatedCount }),
+    t('bank.adds', { count: addedCount }),
+    updatedCount > 0 && t('bank.updates', { count: updatedCount }),
     duplicateCount > 0 && t('bank.duplicates', { count: duplicateCount }),
   ]);
 }

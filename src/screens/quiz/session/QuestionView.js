@@ -10,34 +10,34 @@ import { t } from '../../../i18n';
 import { joinLabel } from '../../../i18n/format';
 import { layout } from '../../../theme/layout';
 import { GRID_MAX_FONT_SCALE, radius, spacing } from '../../../theme/tokens';
-import { CORRECT_VERDICT, getOptionLetter, WRONG_VERDICT } from '../quizFormat';
+import { CORRECT_FEEDBACK, getOptionLetter, WRONG_FEEDBACK } from '../quizFormat';
 
 // A longer prompt is set in a smaller font, so that less of it has to be scrolled.
 const MAX_HEADLINE_LENGTH = 160;
 
-function getVerdict(answer, index) {
+function getOptionFeedback(answer, index) {
   if (index === answer?.question.correctIndex) {
-    return CORRECT_VERDICT;
+    return CORRECT_FEEDBACK;
   }
-  return index === answer?.selectedIndex ? WRONG_VERDICT : null;
+  return index === answer?.selectedIndex ? WRONG_FEEDBACK : null;
 }
 
 function OptionCard({ index, text, answer, onPress }) {
-  const verdict = getVerdict(answer, index);
-  const tone = verdict?.tone ?? 'muted';
+  const feedback = getOptionFeedback(answer, index);
+  const tone = feedback?.tone ?? 'muted';
   const { color, container } = useTheme().tones[tone];
   const letter = getOptionLetter(index);
   return (
     <Card
       role="radio"
-      aria-label={joinLabel([letter, text, verdict?.label])}
+      aria-label={joinLabel([letter, text, feedback?.label])}
       aria-checked={index === answer?.selectedIndex}
       disabled={Boolean(answer)}
       onPress={onPress}
       style={[
         layout.row,
         styles.option,
-        verdict && { backgroundColor: container, boxShadow: `inset 0 0 0 1.5px ${color}` },
+        feedback && { backgroundColor: container, boxShadow: `inset 0 0 0 1.5px ${color}` },
       ]}
     >
       <View style={[layout.center, styles.letter, { backgroundColor: container }]}>
@@ -48,7 +48,7 @@ function OptionCard({ index, text, answer, onPress }) {
       <Text variant="bodyLarge" style={layout.fill}>
         {text}
       </Text>
-      {verdict && <Icon name={verdict.icon} tone={tone} size="lg" />}
+      {feedback && <Icon name={feedback.icon} tone={tone} size="lg" />}
     </Card>
   );
 }
@@ -60,7 +60,7 @@ function FeedbackCard({ answer, onLayout }) {
     <Card
       accessible
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       onLayout={onLayout}
       style={[layout.tightColumn, styles.feedback]}
     >

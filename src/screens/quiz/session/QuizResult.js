@@ -16,11 +16,11 @@ import { t } from '../../../i18n';
 import { joinCaption, joinLabel } from '../../../i18n/format';
 import { layout } from '../../../theme/layout';
 import {
-  CORRECT_VERDICT,
+  CORRECT_FEEDBACK,
   formatDuration,
   formatOption,
   formatScore,
-  WRONG_VERDICT,
+  WRONG_FEEDBACK,
 } from '../quizFormat';
 
 function AnswerLine({ icon, tone, label, text }) {
@@ -38,8 +38,8 @@ function MissedQuestion({ question, selectedIndex }) {
   return (
     <Card style={layout.compactColumn}>
       <Text variant="titleSmall">{question.prompt}</Text>
-      <AnswerLine {...WRONG_VERDICT} text={formatOption(question, selectedIndex)} />
-      <AnswerLine {...CORRECT_VERDICT} text={formatOption(question, question.correctIndex)} />
+      <AnswerLine {...WRONG_FEEDBACK} text={formatOption(question, selectedIndex)} />
+      <AnswerLine {...CORRECT_FEEDBACK} text={formatOption(question, question.correctIndex)} />
       {Boolean(question.explanation) && <Text tone="muted">{question.explanation}</Text>}
     </Card>
   );

@@ -15,6 +15,7 @@ import { useToastDismissal } from '../../../components/overlay/toasts';
 import { Screen } from '../../../components/Screen';
 import { filterByCategory, listCategories } from '../../../domain/questions';
 import { drawQuestions, MAX_QUIZ_LENGTH, MIN_QUIZ_LENGTH } from '../../../domain/quiz';
+import { useServices } from '../../../hooks/useServices';
 import { useInitialStates } from '../../../hooks/useStores';
 import { t } from '../../../i18n';
 
@@ -44,6 +45,7 @@ function listCategoryOptions(questions) {
 }
 
 export function QuizSetupScreen({ navigation }) {
+  const { getRandom } = useServices();
   const { questions } = useInitialStates();
   const form = useSchemaForm(setupSchema, { category: null, questionCount: '10' });
   const { control } = form;
@@ -56,7 +58,7 @@ export function QuizSetupScreen({ navigation }) {
     onSave: ({ category, questionCount }) =>
       navigation.replace('Quiz', {
         category,
-        questions: drawQuestions(availableQuestions, questionCount, Math.random),
+        questions: drawQuestions(availableQuestions, questionCount, getRandom),
       }),
   });
 

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { DeleteButton } from '../../../components/form/DeleteButton';
 import { IconTile } from '../../../components/IconTile';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { showUndoToast } from '../../../components/overlay/toasts';
+import { showUndoToast, useToastDismissal } from '../../../components/overlay/toasts';
 import { RowCard } from '../../../components/RowCard';
 import { Text } from '../../../components/Text';
 import { useAction } from '../../../components/useAction';
@@ -58,6 +58,7 @@ export function LogSheet({ log, onResolve, onClose }) {
   const sheetRef = useRef(null);
   const { icon, tone, stateLabel } = describeLog(log);
   const closeSheet = () => sheetRef.current?.close();
+  useToastDismissal();
 
   const [handleReopen, isReopening] = useAction(async () => {
     const change = await stores.update('vehicles', (fleet) => saveLog(fleet, reopenFault(log)));

@@ -13,7 +13,7 @@ import { t } from '../../../i18n';
 /** Orders items by compartment and name, with those that have no compartment last. */
 function compareByCompartment(first, second) {
   return (
-    !first.location - !second.location ||
+    Number(first.location === '') - Number(second.location === '') ||
     compareNaturally(first.location, second.location) ||
     compareByName(first, second)
   );

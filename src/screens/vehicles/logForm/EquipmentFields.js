@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ActionRow } from '../../../components/ActionRow';
-import { describeLocation } from '../../../components/equipment/describeItem';
+import { describeLocation, getItemSearchFields } from '../../../components/equipment/describeItem';
 import {
   CheckIntervalField,
   CompartmentField,
@@ -34,10 +34,7 @@ function getRowProps(item) {
 
 function RegisterMatches({ control, candidates, onSelect }) {
   const query = useWatch({ control, name: 'text' });
-  const searchItems = useMemo(
-    () => createSearch(candidates, (item) => [item.name, item.serial, describeLocation(item)]),
-    [candidates],
-  );
+  const searchItems = useMemo(() => createSearch(candidates, getItemSearchFields), [candidates]);
   const matches = searchItems(query);
   const hiddenCount = matches.length - MAX_MATCH_COUNT;
   if (matches.length === 0) {

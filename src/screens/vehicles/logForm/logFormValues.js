@@ -2,6 +2,7 @@ import { formatNumberInput } from '../../../components/form/fieldSchemas';
 import { findRecord } from '../../../domain/collections';
 import { proposeNextDueOn } from '../../../domain/inspections';
 import { t } from '../../../i18n';
+import { joinSentences } from '../../../i18n/format';
 
 const EMPTY_VALUES = {
   odometerKm: '',
@@ -39,8 +40,10 @@ export function getNewLogValues({ kind, title = '', inspectionId }, logs, today)
     dueSource: 'previous',
     ...(failedInspection && {
       inspectionId,
-      text:
-        failedInspection.text || t('logForm.failedInspection', { title: failedInspection.title }),
+      text: joinSentences([
+        t('logForm.failedInspection', { title: failedInspection.title }),
+        failedInspection.text,
+      ]),
     }),
   };
 }
