@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@?expo',
   '@gorhom',
+  'memoize-one',
 ];
 
 function createPlatformProject(platform) {

@@ -8,6 +8,8 @@ test('joining a room', async ({ app }) => {
   await app.openDemo({ demo: 'empty' });
   await app.openTab('Shift chat');
   await app.saveScreenshot('chat-join');
+  await app.pressButton('Join room');
+  await app.saveScreenshot('chat-join-invalid');
   await app.pressButton('Create a new room');
   await app.saveScreenshot('chat-empty');
   await app.sendMessage(createLongText(1000));

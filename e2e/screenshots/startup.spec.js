@@ -20,3 +20,14 @@ test('recovery', async ({ app }) => {
   await app.pressButton('Reset this part');
   await app.saveScreenshot('recovery-reset');
 });
+
+test('render error', async ({ app, page }) => {
+  await app.openDemo();
+  await page.evaluate(() => {
+    Date.parse = () => {
+      throw new Error('Simulated render error');
+    };
+  });
+  await app.selectRadio('Week');
+  await app.saveScreenshot('render-error');
+});

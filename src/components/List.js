@@ -18,7 +18,8 @@ export function List({ items, renderItem, getKey, header, emptyState }) {
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={getKey}
-      windowSize={7}
+      initialNumToRender={8}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       renderScrollComponent={renderScrollView}

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { Text as PaperText, useTheme } from 'react-native-paper';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 /** `variant` is a key of `theme.fonts` and `tone` a key of `theme.tones`. */
 export function Text({
@@ -10,11 +10,16 @@ export function Text({
   style,
   ...props
 }) {
-  const { color } = useTheme().tones[tone];
+  const { fonts, tones } = useTheme();
   return (
-    <PaperText
-      variant={variant}
-      style={[{ color }, isTabular && styles.tabular, isCentered && styles.centered, style]}
+    <NativeText
+      style={[
+        fonts[variant],
+        { color: tones[tone].color },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,13 +1,11 @@
-// A calendar date is a YYYY-MM-DD string and a month key is a YYYY-MM string. Both are local:
-// no function here converts through UTC.
+// A calendar date is a YYYY-MM-DD string and a month key is a YYYY-MM string. Both are local.
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isWeekend } from 'date-fns/isWeekend';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
@@ -15,7 +13,7 @@ export const DAYS_PER_WEEK = 7;
 
 /** Returns the start of `date` in the local time zone. */
 export function parseCalendarDate(date) {
-  return parseISO(date);
+  return new Date(`${date}T00:00`);
 }
 
 /** Returns the local calendar date of `instant`, a Date. */
@@ -38,7 +36,8 @@ export function addCalendarMonths(date, monthCount) {
 
 /** Returns the number of days from `startDate` to `endDate`; negative if `endDate` is earlier. */
 export function getDayOffset(startDate, endDate) {
-  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+  // Both dates parse as UTC midnight, so their difference is a whole number of 24-hour days.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /**

@@ -45,11 +45,13 @@ function countsFullShift({ isOnDuty, isOwnShift, exclusiveEntry }) {
  * - `cancelledHours`: the duty and leave hours that a day off or sick leave removes.
  */
 export function planEntries({ settings, entries, draft, editedEntry }) {
+  const dates = listDraftDates(settings, draft);
+  const dateSet = new Set(dates);
   const getDay = createDayLookup({
     settings,
-    entries: entries.filter(({ id }) => id !== editedEntry?.id),
+    entries: entries.filter(({ id, date }) => dateSet.has(date) && id !== editedEntry?.id),
   });
-  const candidateDays = listDraftDates(settings, draft).map(getDay);
+  const candidateDays = dates.map(getDay);
   const hasConflict = (day) => isExclusiveType(draft.type) && day.exclusiveEntry !== null;
   const replacesConflicts = isRangeDraft(draft) && draft.replacesConflicts;
   const days = candidateDays.filter((day) => replacesConflicts || !hasConflict(day));

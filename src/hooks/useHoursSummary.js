@@ -1,15 +1,16 @@
-import { useMemo } from 'react';
+import { memoizeOne } from 'memoize-one';
 
 import { calculateHoursSummary } from '../domain/hours';
 import { useStoreState } from './useStores';
 import { useToday } from './useToday';
 
+// The calendar and the summary screen share one result.
+const getHoursSummary = memoizeOne((settings, entries, halfYearKey, today) =>
+  calculateHoursSummary({ settings, entries, halfYearKey, today }),
+);
+
 export function useHoursSummary(halfYearKey) {
   const settings = useStoreState('settings');
   const { entries } = useStoreState('schedule');
-  const today = useToday();
-  return useMemo(
-    () => calculateHoursSummary({ settings, entries, halfYearKey, today }),
-    [settings, entries, halfYearKey, today],
-  );
+  return getHoursSummary(settings, entries, halfYearKey, useToday());
 }

@@ -1,4 +1,4 @@
-import { create as createAxiosClient } from 'axios';
+import axios from 'axios';
 import { z } from 'zod';
 
 import { serverMessageSchema } from '../domain/chat';
@@ -15,7 +15,12 @@ const pageSchema = z.array(serverMessageSchema);
  * successful response of another shape, such as a Wi-Fi login page, rejects without a `status`.
  */
 export function createChatApi(axiosOptions) {
-  const client = createAxiosClient({ timeout: REQUEST_TIMEOUT_MS, ...axiosOptions });
+  async function sendRequest(roomCode, request) {
+    const url = `/rooms/${roomCode}/messages`;
+    const { data } = await axios({ url, timeout: REQUEST_TIMEOUT_MS, ...axiosOptions, ...request });
+    return data;
+  }
+
   return {
     /**
      * @param {string} roomCode
@@ -23,12 +28,9 @@ export function createChatApi(axiosOptions) {
      * @returns {Promise<Message>}
      */
     async postMessage(roomCode, { id, deviceId, author, body, sentAt }) {
-      const { data } = await client.post(`/rooms/${roomCode}/messages`, {
-        id,
-        deviceId,
-        author,
-        body,
-        sentAt,
+      const data = await sendRequest(roomCode, {
+        method: 'post',
+        data: { id, deviceId, author, body, sentAt },
       });
       return serverMessageSchema.extend({ id: z.literal(id) }).parse(data);
     },
@@ -39,7 +41,7 @@ export function createChatApi(axiosOptions) {
      * @returns {Promise<Message[]>}
      */
     async listMessages(roomCode, since) {
-      const { data } = await client.get(`/rooms/${roomCode}/messages`, { params: { since } });
+      const data = await sendRequest(roomCode, { method: 'get', params: { since } });
       return pageSchema.parse(data);
     },
   };

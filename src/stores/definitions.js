@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { chatSchema, EMPTY_CHAT } from '../domain/chat';
 import { equipmentSchema } from '../domain/equipment';
 import { fleetSchema } from '../domain/fleet';
@@ -6,6 +8,11 @@ import { questionsSchema } from '../domain/questions';
 import { testResultsSchema } from '../domain/quiz';
 import { scheduleSchema } from '../domain/schedule';
 import { settingsSchema } from '../domain/settings';
+
+/** Every load and save validates a whole store, which a compiled schema does several times faster. */
+function compileSchema(definition) {
+  return { ...definition, schema: z.compile(definition.schema) };
+}
 
 /**
  * One definition per storage key. `migrations` is append-only: the function at index n converts
@@ -37,4 +44,4 @@ export const STORE_DEFINITIONS = [
     migrations: [],
     isExcludedFromBackup: true,
   },
-];
+].map(compileSchema);

@@ -46,7 +46,7 @@ test('a message that was stored but whose reply was lost is shown once after Ret
 });
 
 test('a request times out after 10 s', async () => {
-  await sendWithFaults({ replyDelayMs: 60_000 });
+  await sendWithFaults({ dropsRequests: true, replyDelayMs: 60_000 });
   const queryProgress = () => screen.queryByRole('progressbar');
 
   await advanceTime(7000);

@@ -11,12 +11,12 @@ import { Screen } from '../../../components/Screen';
 import { SearchBar } from '../../../components/SearchBar';
 import { useAction } from '../../../components/useAction';
 import { groupByKey } from '../../../domain/collections';
-import { filterOverviews, listVehicleOverviews } from '../../../domain/vehicles';
+import { filterOverviews } from '../../../domain/vehicles';
 import { useItemOverviews } from '../../../hooks/useItemOverviews';
 import { useSearch } from '../../../hooks/useSearch';
 import { useServices } from '../../../hooks/useServices';
-import { useStoreState } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
+import { useVehicleOverviews } from '../../../hooks/useVehicleOverviews';
 import { t } from '../../../i18n';
 import { createHandoverText } from '../sharing/createHandoverText';
 import { FleetTiles } from './FleetTiles';
@@ -68,8 +68,7 @@ function VehicleList({ overviews }) {
 export function VehicleListScreen({ navigation }) {
   const { files } = useServices();
   const today = useToday();
-  const fleet = useStoreState('vehicles');
-  const overviews = useMemo(() => listVehicleOverviews(fleet, today), [fleet, today]);
+  const overviews = useVehicleOverviews();
   const [handleShare, isSharing] = useAction(
     () => files.shareText(createHandoverText(overviews, today)),
     t('errors.shareFailed'),
