@@ -63,7 +63,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'e2e/**', 'server/**', 'dev/start.js'],
+    files: ['**/*.config.js', 'e2e/**', 'server/**', 'dev/start.js', '.ci/*.js'],
     languageOptions: { globals: globals.node },
   },
 ]);
