@@ -70,6 +70,7 @@ export class PreviewApp {
       mimeType: 'application/json',
       buffer: Buffer.from(JSON.stringify(content)),
     });
+    await this.getByRole('button', 'Close').waitFor();
   }
 
   async failWrites() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { getSaveErrorMessage } from '../getSaveErrorMessage';
-import { showInvalidFormToast } from '../overlay/toasts';
+import { hideToast, showInvalidFormToast } from '../overlay/toasts';
 
 /**
  * Runs a form's submission: validation, the optional `confirmSave(values)`, `onSave(values)` and
@@ -14,6 +14,7 @@ export function useFormSubmit(form, { confirmSave, onSave, onSaved, failureMessa
   const [errorMessage, setErrorMessage] = useState(null);
 
   const submitForm = form.handleSubmit(async (values) => {
+    hideToast();
     if (confirmSave && !(await confirmSave(values))) {
       return;
     }

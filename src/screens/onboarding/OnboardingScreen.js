@@ -6,7 +6,7 @@ import { FormLayout } from '../../components/form/FormLayout';
 import { useFormSubmit } from '../../components/form/useFormSubmit';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { RestoreRow } from '../../components/import/RestoreRow';
-import { showInvalidFormToast } from '../../components/overlay/toasts';
+import { hideToast, showInvalidFormToast } from '../../components/overlay/toasts';
 import { IdentityFields } from '../../components/profile/IdentityFields';
 import { identitySchema, rotationSchema } from '../../components/profile/profileSchema';
 import { RotationFields } from '../../components/profile/RotationFields';
@@ -43,7 +43,10 @@ export function OnboardingScreen() {
       ),
   });
   const handleNext = identityForm.handleSubmit(
-    (values) => setIdentity(values),
+    (values) => {
+hideToast();
+setIdentity(values);
+},
     showInvalidFormToast,
   );
   const handleBack = () => setIdentity(null);

@@ -69,7 +69,6 @@ export function EntryFields({ form, allowsRange, planDraft }) {
           />
         )}
       </FieldRow>
-      <PlanOptions control={control} planDraft={planDraft} />
       {isRangeDraft({ startDate, endDate }) && (
         <SelectField
           control={control}
@@ -78,6 +77,7 @@ export function EntryFields({ form, allowsRange, planDraft }) {
           options={REPEAT_OPTIONS}
         />
       )}
+      <PlanOptions control={control} planDraft={planDraft} />
       {hoursConstraints && (
         <TextField
           control={control}
