@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton, useTheme } from 'react-native-paper';
 
+import { useMaxFontScale } from '../hooks/useMaxFontScale';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 
 /** A pill button. While `isBusy` it shows a progress indicator and ignores presses. */
@@ -15,6 +16,7 @@ export function Button({
   ...props
 }) {
   const { tones } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const hasIcon = Boolean(props.icon) || isBusy;
 
   function handlePress() {
@@ -27,6 +29,7 @@ export function Button({
     <PaperButton
       mode={mode}
       loading={isBusy}
+      maxFontSizeMultiplier={isCompact ? maxFontScale : undefined}
       textColor={tones[tone]?.color}
       accessibilityLabel={label}
       onPress={handlePress}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useMaxFontScale } from '../hooks/useMaxFontScale';
 import { t } from '../i18n';
 import { layout } from '../theme/layout';
 import { spacing } from '../theme/tokens';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 /** Without `onBack` or `onClose` this is a tab's large header. `children` are its actions. */
 export function Header({ title, subtitle, onBack, onClose, children }) {
   const isTabRoot = !onBack && !onClose;
+  const maxFontScale = useMaxFontScale();
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -18,7 +20,7 @@ export function Header({ title, subtitle, onBack, onClose, children }) {
           role="heading"
           variant={isTabRoot ? 'headlineMedium' : 'titleLarge'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {title}
         </Text>

@@ -1,5 +1,6 @@
 import { Searchbar, useTheme } from 'react-native-paper';
 
+import { useMaxFontScale } from '../hooks/useMaxFontScale';
 import { t } from '../i18n';
 import { createStylesHook } from '../theme/createStylesHook';
 import { radius } from '../theme/tokens';
@@ -8,6 +9,7 @@ import { IconButton } from './IconButton';
 export function SearchBar({ label, value, onChange }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   return (
     <Searchbar
       placeholder={label}
@@ -17,6 +19,7 @@ export function SearchBar({ label, value, onChange }) {
       value={value}
       onChangeText={onChange}
       autoCorrect={false}
+      maxFontSizeMultiplier={maxFontScale}
       autoCapitalize="none"
       right={() =>
         value !== '' && (

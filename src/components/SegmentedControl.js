@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useMaxFontScale } from '../hooks/useMaxFontScale';
 import { createStylesHook } from '../theme/createStylesHook';
 import { layout } from '../theme/layout';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
@@ -11,6 +12,7 @@ const SEGMENT_INSET = 3;
 /** `options` is an array of `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -25,7 +27,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={styles.segment}
           >
             <View style={[layout.center, styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text variant="labelLarge" tone={isSelected ? 'onPrimary' : 'muted'} isCentered>
+              <Text
+                variant="labelLarge"
+                tone={isSelected ? 'onPrimary' : 'muted'}
+                isCentered
+                maxFontSizeMultiplier={maxFontScale}
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useMaxFontScale } from '../hooks/useMaxFontScale';
 import { t } from '../i18n';
 import { createStylesHook } from '../theme/createStylesHook';
 import { layout } from '../theme/layout';
@@ -10,13 +11,12 @@ import { MIN_TOUCH_SIZE, radius, spacing, TAB_BAR_HEIGHT } from '../theme/tokens
 import { TABS } from './routes';
 import { useTabBadgeCounts } from './useTabBadgeCounts';
 
-// The width that the six labels need side by side at a font scale of 1.
-const LABELS_WIDTH = 305;
 const MAX_BADGE_COUNT = 99;
 
 function TabButton({ tab, badgeCount, isSelected, onPress }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const maxFontScale = useMaxFontScale();
   const label = t(`tabs.${tab.name}`);
   const tone = isSelected ? 'primary' : 'muted';
   // A tab is as wide as its label or its indicator, so that no label is truncated.
@@ -54,7 +54,7 @@ function TabButton({ tab, badgeCount, isSelected, onPress }) {
       <Text
         variant={isSelected ? 'labelSmall' : 'bodyTiny'}
         tone={tone}
-        maxFontSizeMultiplier={Math.max(1, width / LABELS_WIDTH)}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>

@@ -85,6 +85,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     minHeight: FIELD_HEIGHT,
     paddingLeft: 15,
+    paddingVertical: spacing.md,
   },
   buttonWithIcon: { paddingRight: spacing.md },
   label: {

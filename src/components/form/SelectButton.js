@@ -1,3 +1,4 @@
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { joinLabel } from '../../i18n/format';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { layout } from '../../theme/layout';
@@ -11,6 +12,7 @@ import { OptionPicker } from './OptionPicker';
 export function SelectButton({ label, options, value, onChange }) {
   const styles = useStyles();
   const selectedLabel = options.find((option) => option.value === value).label;
+  const maxFontScale = useMaxFontScale();
   return (
     <OptionPicker
       label={label}
@@ -23,7 +25,12 @@ export function SelectButton({ label, options, value, onChange }) {
           onPress={openPicker}
           style={styles.button}
         >
-          <Text variant="labelLarge" numberOfLines={1} style={layout.shrink}>
+          <Text
+            variant="labelLarge"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale}
+            style={layout.shrink}
+          >
             {selectedLabel}
           </Text>
           <Icon name="menu-down" tone="default" />

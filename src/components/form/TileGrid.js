@@ -1,21 +1,20 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { toPercentage } from '../../theme/layout';
 import { radius, spacing } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-// The narrowest screen on which the longest label fits its tile at a font scale of 1.
-const MIN_SCREEN_WIDTH = 320;
 // The share of a row that its tiles take before they grow; the rest is left for the gaps.
 const ROW_FRACTION = 0.9;
 
 /** A radio group of `options` (`{ value, label, icon, tone }`) in `columnCount` columns. */
 export function TileGrid({ label, options, columnCount, value, onChange }) {
   const { tones } = useTheme();
-  const { width } = useWindowDimensions();
+  const maxFontScale = useMaxFontScale();
   const flexBasis = toPercentage(ROW_FRACTION / columnCount);
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -33,11 +32,7 @@ export function TileGrid({ label, options, columnCount, value, onChange }) {
             style={[styles.tile, { flexBasis }, isSelected && selectedStyle]}
           >
             <Icon name={option.icon} tone={option.tone} size="lg" />
-            <Text
-              variant="labelSmall"
-              isCentered
-              maxFontSizeMultiplier={Math.max(1, width / MIN_SCREEN_WIDTH)}
-            >
+            <Text variant="labelSmall" isCentered maxFontSizeMultiplier={maxFontScale}>
               {option.label}
             </Text>
           </Card>

@@ -42,13 +42,10 @@ export function OnboardingScreen() {
         createInitialSettings({ ...identity, ...rotation }, createId()),
       ),
   });
-  const handleNext = identityForm.handleSubmit(
-    (values) => {
-hideToast();
-setIdentity(values);
-},
-    showInvalidFormToast,
-  );
+  const handleNext = identityForm.handleSubmit((values) => {
+    hideToast();
+    setIdentity(values);
+  }, showInvalidFormToast);
   const handleBack = () => setIdentity(null);
   useBackHandler(handleBack, identity !== null);
 
@@ -75,13 +72,13 @@ setIdentity(values);
       <FormLayout
         errorMessage={errorMessage}
         footer={
-          <View style={layout.row}>
+          <View style={layout.wrap}>
             <Button mode="outlined" label={t('common.back')} onPress={handleBack} />
             <Button
               label={errorMessage ? t('common.retry') : t('onboarding.finish')}
               isBusy={isBusy}
               onPress={submitForm}
-              style={layout.fill}
+              style={layout.grow}
             />
           </View>
         }
